@@ -1,0 +1,3 @@
+export * from './arithmetic';
+export * from './currency';
+export * from './formatNumber';

@@ -1,0 +1,3 @@
+export * from './banks';
+export * from './paymentProfile';
+export * from './whatsAppUrl';

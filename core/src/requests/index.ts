@@ -1,0 +1,2 @@
+export * from './createRequest';
+export * from './paymentRequest';

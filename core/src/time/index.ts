@@ -1,0 +1,2 @@
+export * from './caracasTime';
+export * from './formatDate';
