@@ -1,0 +1,5 @@
+import type { ServerDependencies } from '../serverDependencies';
+
+export function createAccountFunctions(_dependencies: ServerDependencies) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ServerDependencies } from '../serverDependencies';
+
+export function createAssistantFunctions(_dependencies: ServerDependencies) {
+  return {};
+}

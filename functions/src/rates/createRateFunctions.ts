@@ -1,0 +1,5 @@
+import type { ServerDependencies } from '../serverDependencies';
+
+export function createRateFunctions(_dependencies: ServerDependencies) {
+  return {};
+}
