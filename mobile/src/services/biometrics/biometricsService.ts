@@ -7,12 +7,16 @@ export type AuthenticationResult =
   /** The device has no credential that can satisfy the prompt. */
   | 'unavailable';
 
+export type AuthenticationPrompt = { title: string; cancel: string };
+
+/** No method rejects: every error is reported in the result. */
 export type BiometricsService = {
   /** Resolves null if no biometric is enrolled. */
   getBiometryType: () => Promise<BiometryType | null>;
-  /** Stores the protected item that `authenticate` reads. */
-  createCredential: () => Promise<void>;
-  deleteCredential: () => Promise<void>;
-  /** Shows the system prompt, with the device passcode as fallback. */
-  authenticate: (promptTitle: string) => Promise<AuthenticationResult>;
+  /** Stores the protected item that `authenticate` reads, and prompts once. */
+  createCredential: (
+    prompt: AuthenticationPrompt,
+  ) => Promise<AuthenticationResult>;
+  /** Shows the system prompt, with the device passcode as fallback. May never settle on Android. */
+  authenticate: (prompt: AuthenticationPrompt) => Promise<AuthenticationResult>;
 };
