@@ -1,1 +1,5 @@
-export {};
+export * from './alertSetting';
+export * from './alertState';
+export * from './alertTypes';
+export * from './triggerValues';
+export * from './watchedRates';

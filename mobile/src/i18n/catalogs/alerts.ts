@@ -1,5 +1,5 @@
-const es = {};
+const es = { channelName: 'Alertas de tasas' };
 
-const en: typeof es = {};
+const en: typeof es = { channelName: 'Rate alerts' };
 
 export default { es, en };
