@@ -1,0 +1,50 @@
+import Big from 'big.js';
+import {
+  convertFromBs,
+  roundMoney,
+  subtractMoney,
+  sumMoney,
+} from '../money/arithmetic';
+import type { PartialPayment, PaymentRequest, Quote } from './paymentRequest';
+
+/** One sum in bolívares and in the request's currency. */
+export type Balance = { amountBs: number; amount: number };
+
+type PayableQuote = Quote & Pick<PaymentRequest, 'payments'>;
+
+/** Revalues `payment` at `rate`, so a requote keeps its foreign-currency value. */
+export function getCreditedBs(payment: PartialPayment, rate: number): number {
+  return roundMoney(
+    new Big(payment.amountBs).times(rate).div(payment.rateUsed),
+  );
+}
+
+export function getTotalCreditedBs(request: PayableQuote): number {
+  return sumMoney(
+    request.payments.map(payment => getCreditedBs(payment, request.rateUsed)),
+  );
+}
+
+/** Returns the quote less its partial payments, never below zero. */
+export function getBalance(request: PayableQuote): Balance {
+  if (request.payments.length === 0) {
+    return { amountBs: request.amountBs, amount: request.amount };
+  }
+  const amountBs = Math.max(
+    0,
+    subtractMoney(request.amountBs, getTotalCreditedBs(request)),
+  );
+  return { amountBs, amount: convertFromBs(amountBs, request.rateUsed) };
+}
+
+/** False once the request is paid, or its partial payments cover it. */
+export function isCollectible(request: PaymentRequest): boolean {
+  return request.status === 'pending' && getBalance(request).amountBs > 0;
+}
+
+export function isBelowPayments(
+  quote: Quote,
+  payments: PartialPayment[],
+): boolean {
+  return quote.amountBs < getTotalCreditedBs({ ...quote, payments });
+}

@@ -1,0 +1,63 @@
+import { createSearchKey } from '../input/text';
+import type { PaymentRequest } from './paymentRequest';
+
+export const REQUEST_FILTERS = ['pending', 'paid', 'all'] as const;
+
+export type RequestFilter = (typeof REQUEST_FILTERS)[number];
+
+const PHONE_QUERY = /^[\d +().-]+$/;
+
+/** Orders pending requests first, newest first, then paid ones by `paidAt`. */
+export function filterRequests(
+  requests: PaymentRequest[],
+  filter: RequestFilter,
+): PaymentRequest[] {
+  const getSortKey = (request: PaymentRequest): string =>
+    request.paidAt === null ? `1${request.createdAt}` : `0${request.paidAt}`;
+  return sortDescending(
+    requests.filter(request => filter === 'all' || request.status === filter),
+    getSortKey,
+  );
+}
+
+/** Matches every word of `query` in label, concept or phone, ignoring case and accents. */
+export function searchRequests(
+  requests: PaymentRequest[],
+  query: string,
+): PaymentRequest[] {
+  const queryKey = createSearchKey(query);
+  if (queryKey === '') {
+    return requests;
+  }
+  const words = queryKey.split(' ');
+  const phoneDigits = PHONE_QUERY.test(queryKey)
+    ? queryKey.replace(/\D/g, '')
+    : '';
+  return requests.filter(({ clientLabel, concept, clientPhone }) => {
+    const text = createSearchKey(
+      `${clientLabel} ${concept} ${clientPhone ?? ''}`,
+    );
+    return (
+      words.every(word => text.includes(word)) ||
+      matchesPhone(clientPhone, phoneDigits)
+    );
+  });
+}
+
+export function sortDescending(
+  requests: PaymentRequest[],
+  getSortKey: (request: PaymentRequest) => string,
+): PaymentRequest[] {
+  // The ID breaks ties, so that rows keep their order across refreshes.
+  return requests
+    .map(request => ({ request, sortKey: getSortKey(request) + request.id }))
+    .sort((first, second) => (first.sortKey < second.sortKey ? 1 : -1))
+    .map(({ request }) => request);
+}
+
+function matchesPhone(phone: string | null, digits: string): boolean {
+  if (phone === null || digits === '') {
+    return false;
+  }
+  return phone.includes(digits) || `58${phone.slice(1)}`.startsWith(digits);
+}
