@@ -1,2 +1,3 @@
+export * from './appVersion';
 export * from './language';
 export * from './user';
