@@ -1,1 +1,6 @@
 export * from './assistantAction';
+export * from './assistantReply';
+export * from './assistantRequest';
+export * from './removeUnstatedValues';
+export * from './resolveAction';
+export * from './selectDraftRate';

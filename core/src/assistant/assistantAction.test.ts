@@ -1,0 +1,26 @@
+import { assistantActionSchema } from './assistantAction';
+
+test.each([
+  undefined,
+  null,
+  'rate',
+  { type: 'mark_paid' },
+  { type: 'rate', sources: [] },
+  { type: 'rate', sources: ['COP'] },
+  { type: 'convert', amount: '5', from: 'COP' },
+  { type: 'convert', amount: 1.5, from: 'USD' },
+  { type: 'draft_request', rateType: 'BCV_EUR' },
+  { type: 'clarify', reason: 'How much?' },
+  { type: 'unknown' },
+])('assistantActionSchema rejects %j', action => {
+  expect(assistantActionSchema.validate(action).error).toBeDefined();
+});
+
+test('assistantActionSchema drops unlisted keys', () => {
+  const action = { type: 'rate', sources: ['AVG'], valueBs: 1 };
+
+  expect(assistantActionSchema.validate(action).value).toEqual({
+    type: 'rate',
+    sources: ['AVG'],
+  });
+});
