@@ -1,1 +1,2 @@
-export {};
+export * from './conversion';
+export * from './quickAmounts';

@@ -31,6 +31,10 @@ export function parseNationalId(
     return rejectValue('id_invalid');
   }
   if (idType !== 'J') {
+    // The personal RIF `V-1234567-8` would otherwise read as ID 12345678.
+    if (/\d-\d$/.test(normalizeText(text))) {
+      return rejectValue('id_has_check_digit');
+    }
     return /^\d{6,8}$/.test(idNumber)
       ? acceptValue({ idType, idNumber })
       : rejectValue('id_length');

@@ -1,6 +1,7 @@
 export const RATE_SOURCES = ['BCV_USD', 'BCV_EUR', 'P2P_USDT'] as const;
 export const RATE_KEYS = [...RATE_SOURCES, 'AVG'] as const;
 export const RATE_TYPES = ['BCV', 'P2P', 'AVG'] as const;
+export const RATE_CHOICES = [...RATE_TYPES, 'CUSTOM'] as const;
 
 /** A rate that the server fetches. */
 export type RateSource = (typeof RATE_SOURCES)[number];
@@ -8,6 +9,8 @@ export type RateSource = (typeof RATE_SOURCES)[number];
 export type RateKey = (typeof RATE_KEYS)[number];
 /** The user's choice; with a currency it selects a RateKey. */
 export type RateType = (typeof RATE_TYPES)[number];
+/** A rate type, or the calculator's custom rate. */
+export type RateChoice = (typeof RATE_CHOICES)[number];
 
 /** `rateSnapshots/{id}`. `valueBs` has the published precision. */
 export type RateSnapshot = {

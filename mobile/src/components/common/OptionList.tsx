@@ -1,0 +1,104 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, tw } from '../../theme';
+import OptionRow, { type Option } from './OptionRow';
+import StyledText from './StyledText';
+import TextField from './TextField';
+
+export type OptionSearch<Value extends string> = {
+  placeholder: string;
+  matchesQuery: (value: Value, query: string) => boolean;
+};
+
+type Props<Value extends string> = {
+  label: string;
+  options: Option<Value>[];
+  value: Value | null;
+  search?: OptionSearch<Value>;
+  onSelect: (value: Value) => void;
+  onClose: () => void;
+};
+
+/**
+ * The open list of a Select, anchored to its parent. Dropdown's own trigger
+ * and rows have no accessibility role or state, so both are replaced.
+ */
+export default function OptionList<Value extends string>({
+  label,
+  options,
+  value,
+  search,
+  onSelect,
+  onClose,
+}: Props<Value>) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const dropdownRef = useRef<IDropdownRef>(null);
+  const [query, setQuery] = useState('');
+  useEffect(() => dropdownRef.current?.open(), []);
+  const matchingOptions = useMemo(
+    () =>
+      options.filter(
+        option => search?.matchesQuery(option.value, query) ?? true,
+      ),
+    [options, search, query],
+  );
+
+  return (
+    <Dropdown
+      ref={dropdownRef}
+      data={matchingOptions}
+      labelField="label"
+      valueField="value"
+      value={value}
+      onChange={option => !option.isDisabled && onSelect(option.value)}
+      onBlur={onClose}
+      // A searchable list opens at the top of the screen, clear of the keyboard.
+      mode={search ? 'modal' : 'default'}
+      search={search !== undefined}
+      inverted={false}
+      autoScroll={false}
+      activeColor={colors['accent-tint']}
+      backgroundColor={colors.scrim}
+      style={tw`absolute inset-y-0 right-0 w-full min-w-52`}
+      selectedTextStyle={tw`hidden`}
+      placeholderStyle={tw`hidden`}
+      iconStyle={tw`hidden`}
+      containerStyle={[
+        tw`overflow-hidden rounded-lg border border-field bg-raised`,
+        search && [tw`mb-auto max-h-96 max-w-11/12`, { marginTop: insets.top }],
+      ]}
+      flatListProps={{
+        role: 'radiogroup',
+        accessibilityLabel: label,
+        ListEmptyComponent: (
+          <StyledText color="secondary" style={tw`p-4`}>
+            {t('common.noMatches')}
+          </StyledText>
+        ),
+      }}
+      renderInputSearch={() => (
+        <View style={tw`p-2`}>
+          <TextField
+            isLabelHidden
+            label={search?.placeholder ?? label}
+            placeholder={search?.placeholder}
+            autoCorrect={false}
+            value={query}
+            onChangeText={setQuery}
+          />
+        </View>
+      )}
+      renderItem={(option: Option<Value>) => (
+        <OptionRow
+          option={option}
+          isSelected={option.value === value}
+          onPress={() => onSelect(option.value)}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { ScrollView, View } from 'react-native';
+import { tw } from '../../theme';
+import StyledText from './StyledText';
+import Touchable from './Touchable';
+
+type Props<Value extends string> = {
+  tabs: { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+};
+
+export default function UnderlineTabs<Value extends string>({
+  tabs,
+  value,
+  onChange,
+}: Props<Value>) {
+  return (
+    <ScrollView
+      horizontal
+      role="tablist"
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={tw`grow-0`}
+      contentContainerStyle={tw`gap-4`}
+    >
+      {tabs.map(tab => {
+        const isSelected = tab.value === value;
+        return (
+          <Touchable
+            key={tab.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(tab.value)}
+            style={tw`min-h-11 min-w-11 items-center justify-end gap-1.5 pb-1`}
+          >
+            <StyledText
+              color={isSelected ? 'accent' : 'secondary'}
+              weight={isSelected ? 'semibold' : 'medium'}
+            >
+              {tab.label}
+            </StyledText>
+            <View
+              style={[tw`h-0.5 w-5 rounded-full`, isSelected && tw`bg-accent`]}
+            />
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}
