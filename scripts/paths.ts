@@ -1,0 +1,5 @@
+import path from 'node:path';
+
+export const ROOT_DIRECTORY = path.resolve(__dirname, '..');
+export const MOBILE_DIRECTORY = path.join(ROOT_DIRECTORY, 'mobile');
+export const FUNCTIONS_DIRECTORY = path.join(ROOT_DIRECTORY, 'functions');
