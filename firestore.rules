@@ -135,7 +135,7 @@ service cloud.firestore {
           && data.rateValueDate.matches('\\d{4}-\\d{2}-\\d{2}')
           && isInstant(data.quotedAt)
           && data.amountBs is number
-          && math.abs(data.amountBs - data.amount * data.rateUsed) <= 0.006 + data.amountBs * 1e-15;
+          && math.abs(data.amountBs - data.amount * data.rateUsed) <= 0.006 + data.amountBs / 1000000000000000.0;
       }
 
       function isValidRequest(data) {

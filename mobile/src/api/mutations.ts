@@ -1,0 +1,141 @@
+import { DAY_MS } from '@morocota/core';
+import {
+  arrayRemove,
+  arrayUnion,
+  doc,
+  increment,
+  writeBatch,
+  type FieldValue,
+  type Firestore,
+} from 'firebase/firestore/lite';
+import { toApiError, type ApiErrorCode } from './apiError';
+import { fetchDocument, type Fields } from './documents';
+import type { UserConnection } from './userConnection';
+
+export type DocumentTarget = { collection: string; documentId: string };
+
+/** Only the changed fields, so that changes from another device survive. */
+export type DocumentChanges = {
+  fields?: Fields;
+  increments?: Record<string, number>;
+  /** Per array field, one element to append unless an equal one is present. */
+  arrayAppends?: Fields;
+  /** Per array field, one element to remove, compared by value. */
+  arrayRemovals?: Fields;
+};
+
+/** A write to one document, as JSON. `fields` never contains `id`. */
+export type Mutation = DocumentTarget & {
+  /** A fixed ID makes every repetition of the mutation a no-op. */
+  id?: string;
+} & (
+    | { type: 'create' | 'set'; fields: Fields }
+    | ({ type: 'update' } & DocumentChanges)
+    | { type: 'delete' }
+  );
+
+const REJECTION_CAUSES = [
+  'permission-denied',
+  'not-found',
+  'invalid-argument',
+] as const satisfies ApiErrorCode[];
+
+export type RejectionCause = (typeof REJECTION_CAUSES)[number];
+
+export type CommitResult =
+  { status: 'applied' } | { status: 'rejected'; cause: RejectionCause };
+
+const RECEIPT_LIFETIME_MS = 90 * DAY_MS;
+
+/**
+ * Applies `mutation` at most once per `mutationId`. Throws an ApiError if the
+ * outcome is unknown, in which case the caller repeats the call.
+ */
+export async function commitMutation(
+  connection: UserConnection,
+  mutationId: string,
+  mutation: Mutation,
+  now: Date,
+): Promise<CommitResult> {
+  const { userId } = connection;
+  const receiptPath = `appliedMutations/${userId}_${mutationId}`;
+  const expiresAt = new Date(now.getTime() + RECEIPT_LIFETIME_MS);
+  try {
+    await connection.run(firestore =>
+      createBatch(firestore, mutation)
+        .set(doc(firestore, receiptPath), { userId, expiresAt })
+        .commit(),
+    );
+    return { status: 'applied' };
+  } catch (error) {
+    const { code } = toApiError(error);
+    const cause = REJECTION_CAUSES.find(candidate => candidate === code);
+    if (cause === undefined) {
+      throw error;
+    }
+    // The rules deny a replay too, because its receipt exists.
+    if ((await fetchDocument(connection, receiptPath)) !== null) {
+      return { status: 'applied' };
+    }
+    const isDeleted = await isTargetDeleted(connection, mutation, cause);
+    return { status: 'rejected', cause: isDeleted ? 'not-found' : cause };
+  }
+}
+
+// The rules deny an update of an absent document before Firestore can report
+// not-found.
+async function isTargetDeleted(
+  connection: UserConnection,
+  mutation: Mutation,
+  cause: RejectionCause,
+): Promise<boolean> {
+  if (mutation.type !== 'update' || cause !== 'permission-denied') {
+    return false;
+  }
+  try {
+    return (await fetchDocument(connection, getPath(mutation))) === null;
+  } catch (error) {
+    if (toApiError(error).code === 'permission-denied') {
+      return false;
+    }
+    throw error;
+  }
+}
+
+export function getPath({ collection, documentId }: DocumentTarget): string {
+  return `${collection}/${documentId}`;
+}
+
+function createBatch(
+  firestore: Firestore,
+  mutation: Mutation,
+): ReturnType<typeof writeBatch> {
+  const batch = writeBatch(firestore);
+  const reference = doc(firestore, getPath(mutation));
+  switch (mutation.type) {
+    case 'create':
+    case 'set':
+      return batch.set(reference, mutation.fields);
+    case 'update':
+      return batch.update(reference, {
+        ...mutation.fields,
+        ...createTransforms(mutation.increments, increment),
+        ...createTransforms(mutation.arrayAppends, arrayUnion),
+        ...createTransforms(mutation.arrayRemovals, arrayRemove),
+      });
+    case 'delete':
+      return batch.delete(reference);
+  }
+}
+
+function createTransforms<Operand>(
+  operands: Record<string, Operand> | undefined,
+  createTransform: (operand: Operand) => FieldValue,
+): Record<string, FieldValue> {
+  return Object.fromEntries(
+    Object.entries(operands ?? {}).map(([field, operand]) => [
+      field,
+      createTransform(operand),
+    ]),
+  );
+}

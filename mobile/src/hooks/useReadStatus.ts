@@ -1,0 +1,31 @@
+import { useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import type { RefreshQuery } from '../store/documents/documentQueries';
+import { hasLastFetchFailed } from './hasLastFetchFailed';
+
+export type ReadStatus = {
+  /** The server's answer is known, from the cache or from a fetch. */
+  isLoaded: boolean;
+  /** Not loaded, and the first fetch has not failed. */
+  isLoading: boolean;
+  /** The last fetch failed; cached data stays available. */
+  hasFailed: boolean;
+  /** Resolves true if the fetch succeeded. */
+  refresh: () => Promise<boolean>;
+};
+
+export function useReadStatus(
+  query: RefreshQuery,
+  isRestored: boolean,
+  isLoaded: boolean,
+): ReadStatus {
+  const result = useQuery(query);
+  const { refetch } = result;
+  const hasFailed = hasLastFetchFailed(result);
+  const refresh = useCallback(
+    async () => (await refetch()).isSuccess,
+    [refetch],
+  );
+  const isLoading = !isRestored || (!isLoaded && !hasFailed);
+  return { isLoaded, isLoading, hasFailed, refresh };
+}

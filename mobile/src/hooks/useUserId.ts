@@ -1,0 +1,5 @@
+import { useUserData } from './useAppData';
+
+export function useUserId(): string {
+  return useUserData().userId;
+}

@@ -1,0 +1,191 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import {
+  fetchDocument,
+  fetchOwnedDocuments,
+  fetchOwnedPage,
+  type DocumentQuery,
+  type OwnedDocument,
+  type PageQuery,
+} from '../../api/documents';
+import type { UserConnection } from '../../api/userConnection';
+import type { KeyValueStorage } from '../../services/services';
+import { createObservable, type Observable } from '../observable';
+import type { OutboxEntry } from '../outbox/outboxEntries';
+import type { StoredValue } from '../storedValue';
+import {
+  applyEntry,
+  createCollectionView,
+  selectDocuments,
+  type CollectionState,
+  type CollectionView,
+} from './collectionState';
+import { readCollection, writeCollection } from './collectionStorage';
+
+export type ListQuery = DocumentQuery & {
+  /** Distinguishes the lists of one collection; constant when filters change. */
+  name?: string;
+};
+
+export const DEFAULT_LIST_NAME = 'all';
+
+export type CollectionSnapshot = CollectionView &
+  Pick<CollectionState, 'isRestored' | 'lists'>;
+
+export type CollectionCache = Observable<CollectionSnapshot> & {
+  /** Reads the stored documents, once. Never rejects. */
+  restore: () => Promise<void>;
+  refreshList: (query: ListQuery) => Promise<void>;
+  refreshDocument: (documentId: string) => Promise<void>;
+  loadPage: (
+    query: PageQuery,
+    cursor: OwnedDocument | null,
+  ) => Promise<OwnedDocument[]>;
+  /** Records that the server has applied `entry`. Safe to repeat. */
+  recordAppliedEntry: (entry: OutboxEntry) => Promise<void>;
+};
+
+type CollectionCacheSettings = {
+  collection: string;
+  connection: UserConnection;
+  storage: KeyValueStorage;
+  outboxEntries: StoredValue<OutboxEntry[]>;
+};
+
+/** By ID. Undefined: the document has left a list, and its state is unknown. */
+type ReadResults = Map<string, OwnedDocument | null | undefined>;
+
+export function createCollectionCache({
+  collection,
+  connection,
+  storage,
+  outboxEntries,
+}: CollectionCacheSettings): CollectionCache {
+  let state: CollectionState = {
+    isRestored: false,
+    documents: new Map(),
+    lists: {},
+    appliedEntryIds: [],
+  };
+  let restoration: Promise<void> | null = null;
+  // A logical clock orders reads and commits, whose responses can overtake
+  // each other.
+  let logicalTime = 0;
+  const updateTimes = new Map<string, number>();
+  const snapshot = createObservable(createSnapshot());
+  outboxEntries.subscribe(() => setState(state));
+
+  function getEntries(): OutboxEntry[] {
+    return outboxEntries
+      .getValue()
+      .value.filter(({ mutation }) => mutation.collection === collection);
+  }
+
+  function createSnapshot(): CollectionSnapshot {
+    const { isRestored, lists } = state;
+    const entries = isRestored ? getEntries() : [];
+    return { ...createCollectionView(state, entries), isRestored, lists };
+  }
+
+  function setState(nextState: CollectionState): void {
+    state = nextState;
+    snapshot.setValue(createSnapshot());
+  }
+
+  function restore(): Promise<void> {
+    restoration ??= outboxEntries
+      .load()
+      .then(() => readCollection(storage, collection))
+      .then(setState);
+    return restoration;
+  }
+
+  async function startRead(): Promise<number> {
+    await restore();
+    return ++logicalTime;
+  }
+
+  // A response may or may not include a pending entry whose acknowledgement was
+  // lost, so such a document keeps its cached version until the entry settles.
+  function getPinnedIds(): Set<string> {
+    return new Set(
+      getEntries()
+        .filter(({ rejection }) => rejection === null)
+        .filter(
+          ({ mutation, baseDocument }) =>
+            baseDocument !== null || state.documents.has(mutation.documentId),
+        )
+        .map(({ mutation }) => mutation.documentId),
+    );
+  }
+
+  async function finishRead(
+    startTime: number,
+    results: ReadResults,
+    lists: CollectionState['lists'] = state.lists,
+  ): Promise<void> {
+    const pinnedIds = getPinnedIds();
+    const documents = new Map(state.documents);
+    for (const [id, document] of results) {
+      if (pinnedIds.has(id) || (updateTimes.get(id) ?? 0) > startTime) {
+        continue;
+      }
+      if (document === undefined) {
+        documents.delete(id);
+      } else {
+        updateTimes.set(id, startTime);
+        documents.set(id, replaceEqualDeep(documents.get(id), document));
+      }
+    }
+    setState({ ...state, documents, lists });
+    // With storage full, the response is still worth showing.
+    await writeCollection(storage, collection, state).catch(() => {});
+  }
+
+  return {
+    getValue: snapshot.getValue,
+    subscribe: snapshot.subscribe,
+    restore,
+
+    async refreshList(query) {
+      const { name = DEFAULT_LIST_NAME, filters = [] } = query;
+      const startTime = await startRead();
+      const fetchedDocuments = await fetchOwnedDocuments(connection, query);
+      const results: ReadResults = new Map();
+      selectDocuments(state.documents, filters).forEach(({ id }) =>
+        results.set(id, undefined),
+      );
+      fetchedDocuments.forEach(document => results.set(document.id, document));
+      await finishRead(startTime, results, { ...state.lists, [name]: filters });
+    },
+
+    async refreshDocument(id) {
+      const startTime = await startRead();
+      const fields = await fetchDocument(connection, `${collection}/${id}`);
+      await finishRead(startTime, new Map([[id, fields && { ...fields, id }]]));
+    },
+
+    async loadPage(query, cursor) {
+      const startTime = await startRead();
+      const page = await fetchOwnedPage(connection, query, cursor);
+      await finishRead(
+        startTime,
+        new Map(page.map(document => [document.id, document])),
+      );
+      return page;
+    },
+
+    async recordAppliedEntry(entry) {
+      await restore();
+      if (!state.appliedEntryIds.includes(entry.id)) {
+        const documents = new Map(state.documents);
+        applyEntry(documents, entry);
+        updateTimes.set(entry.mutation.documentId, ++logicalTime);
+        const appliedEntryIds = getEntries()
+          .map(({ id }) => id)
+          .filter(id => id === entry.id || state.appliedEntryIds.includes(id));
+        setState({ ...state, documents, appliedEntryIds });
+      }
+      await writeCollection(storage, collection, state);
+    },
+  };
+}
