@@ -2,6 +2,7 @@ export * from './alerts';
 export * from './assistant';
 export * from './auth';
 export * from './calculator';
+export * from './history';
 export * from './input';
 export * from './money';
 export * from './payments';

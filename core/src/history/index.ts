@@ -1,0 +1,3 @@
+export * from './closes';
+export * from './historyRange';
+export * from './rateSeries';
