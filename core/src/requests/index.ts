@@ -4,6 +4,7 @@ export * from './createRequest';
 export * from './partialPayment';
 export * from './paymentRequest';
 export * from './quote';
+export * from './recentPeriod';
 export * from './requestSchema';
 export * from './selectRequests';
 export * from './totals';

@@ -1,5 +1,63 @@
-const es = {};
+import detail from './requestSections/detail';
+import form from './requestSections/form';
+import list from './requestSections/list';
+import message from './requestSections/message';
+import sync from './requestSections/sync';
 
-const en: typeof es = {};
+const es = {
+  status: { pending: 'Pendiente', paid: 'Pagado' },
+  olderRate: 'Cotizado a una tasa anterior',
+  staleRate: 'Esta tasa está desactualizada: es del {{day}}.',
+  today: 'hoy',
+  yesterday: 'ayer',
+  daysAgo: 'hace {{dayCount}} días',
+  send: 'Enviar',
+  sendViaWhatsApp: 'Enviar por WhatsApp',
+  resend: 'Reenviar',
+  markPaid: 'Marcar pagado',
+  markedPaid: 'Cobro marcado como pagado',
+  reopen: 'Reabrir',
+  reopened: 'Cobro reabierto',
+  deleteTitle: '¿Eliminar este cobro?',
+  deleteMessage:
+    'Se elimina para siempre el cobro de {{amountBs}} a {{client}}',
+  deleted: 'Cobro eliminado',
+  leaveTitle: '¿Salir sin guardar?',
+  leaveMessage: 'Perderás lo que escribiste.',
+  leave: 'Salir',
+  list: list.es,
+  form: form.es,
+  detail: detail.es,
+  message: message.es,
+  sync: sync.es,
+};
+
+const en: typeof es = {
+  status: { pending: 'Pending', paid: 'Paid' },
+  olderRate: 'Quoted at older rate',
+  staleRate: 'This rate is stale: it is from {{day}}.',
+  today: 'today',
+  yesterday: 'yesterday',
+  daysAgo: '{{dayCount}} days ago',
+  send: 'Send',
+  sendViaWhatsApp: 'Send via WhatsApp',
+  resend: 'Resend',
+  markPaid: 'Mark paid',
+  markedPaid: 'Request marked paid',
+  reopen: 'Reopen',
+  reopened: 'Request reopened',
+  deleteTitle: 'Delete this request?',
+  deleteMessage:
+    'This permanently deletes the request for {{amountBs}} to {{client}}',
+  deleted: 'Request deleted',
+  leaveTitle: 'Leave without saving?',
+  leaveMessage: 'What you typed will be lost.',
+  leave: 'Leave',
+  list: list.en,
+  form: form.en,
+  detail: detail.en,
+  message: message.en,
+  sync: sync.en,
+};
 
 export default { es, en };

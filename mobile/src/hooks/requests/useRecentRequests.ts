@@ -1,0 +1,36 @@
+import { getRecentPeriodStart, type PaymentRequest } from '@morocota/core';
+import { useMemo } from 'react';
+import { REQUESTS_COLLECTION } from '../../api/requestMutations';
+import { useNow } from '../useNow';
+import type { SyncStatus } from '../useOutbox';
+import { useOwnedDocuments } from '../useOwnedDocuments';
+import type { ReadStatus } from '../useReadStatus';
+import { usePendingRequests } from './usePendingRequests';
+
+type RecentRequests = ReadStatus & {
+  requests: PaymentRequest[];
+  syncStatuses: ReadonlyMap<string, SyncStatus>;
+};
+
+/** Every pending request and the recently paid ones: the set that works offline. */
+export function useRecentRequests(): RecentRequests {
+  const pending = usePendingRequests();
+  const paid = useOwnedDocuments<PaymentRequest>({
+    collection: REQUESTS_COLLECTION,
+    name: 'recentlyPaid',
+    filters: [['paidAt', '>=', getRecentPeriodStart(useNow())]],
+  });
+  const requests = useMemo(
+    () => [...pending.documents, ...paid.documents],
+    [pending.documents, paid.documents],
+  );
+  return {
+    requests,
+    syncStatuses: pending.syncStatuses,
+    isLoaded: pending.isLoaded && paid.isLoaded,
+    isLoading: pending.isLoading || paid.isLoading,
+    hasFailed: pending.hasFailed || paid.hasFailed,
+    refresh: async () =>
+      (await Promise.all([pending.refresh(), paid.refresh()])).every(Boolean),
+  };
+}

@@ -1,0 +1,69 @@
+import type { PartialPayment, PaymentRequest } from '@morocota/core';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  buildAddPaymentMutation,
+  buildDeleteMutation,
+  buildMarkPaidMutation,
+  buildRemovePaymentMutation,
+  buildReopenMutation,
+} from '../../api/requestMutations';
+import { useServices } from '../useServices';
+import { useEnqueueMutation } from './useEnqueueMutation';
+
+/** Each action resolves true once it is stored, and shows its own toast. */
+type RequestActions = {
+  /** Marks a pending request paid, or reopens a paid one. */
+  toggleStatus: (request: PaymentRequest) => Promise<boolean>;
+  deleteRequest: (request: PaymentRequest) => Promise<boolean>;
+  removePayment: (
+    request: PaymentRequest,
+    payment: PartialPayment,
+  ) => Promise<boolean>;
+};
+
+export function useRequestActions(): RequestActions {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const enqueueMutation = useEnqueueMutation();
+
+  return useMemo(
+    () => ({
+      toggleStatus({ id, paidAt }) {
+        const reopenMutation = buildReopenMutation(id);
+        if (paidAt !== null) {
+          return enqueueMutation(reopenMutation, {
+            message: t('requests.reopened'),
+            onUndo: () => enqueueMutation(buildMarkPaidMutation(id, paidAt)),
+          });
+        }
+        const now = clock.getNow().toISOString();
+        return enqueueMutation(buildMarkPaidMutation(id, now), {
+          message: t('requests.markedPaid'),
+          onUndo: () => enqueueMutation(reopenMutation),
+        });
+      },
+
+      deleteRequest({ id }) {
+        return enqueueMutation(buildDeleteMutation(id), {
+          message: t('requests.deleted'),
+        });
+      },
+
+      removePayment(request, payment) {
+        const payments = request.payments.filter(({ id }) => id !== payment.id);
+        return enqueueMutation(
+          buildRemovePaymentMutation(request.id, payment),
+          {
+            message: t('requests.detail.payment.removed'),
+            onUndo: () =>
+              enqueueMutation(
+                buildAddPaymentMutation({ ...request, payments }, payment),
+              ),
+          },
+        );
+      },
+    }),
+    [clock, enqueueMutation, t],
+  );
+}

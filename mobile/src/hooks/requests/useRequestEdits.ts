@@ -1,0 +1,48 @@
+import type {
+  PaymentEntry,
+  PaymentRequest,
+  Quote,
+  RequestDetails,
+} from '@morocota/core';
+import {
+  buildAddPaymentMutation,
+  buildEditMutation,
+  buildRequoteMutation,
+} from '../../api/requestMutations';
+import { createId } from '../../store/createId';
+import { useServices } from '../useServices';
+import { useSubmitMutation, type SaveResult } from './useSubmitMutation';
+
+/** Writes made from a form or sheet, which shows a failure inline. */
+type RequestEdits = {
+  editRequest: (
+    requestId: string,
+    details: Partial<RequestDetails>,
+    quote: Quote | null,
+  ) => Promise<SaveResult>;
+  requoteRequest: (requestId: string, quote: Quote) => Promise<SaveResult>;
+  addPayment: (
+    request: PaymentRequest,
+    entry: PaymentEntry,
+  ) => Promise<SaveResult>;
+};
+
+export function useRequestEdits(): RequestEdits {
+  const { clock } = useServices();
+  const submitMutation = useSubmitMutation();
+  return {
+    editRequest: (requestId, details, quote) =>
+      submitMutation(buildEditMutation(requestId, details, quote)),
+    requoteRequest: (requestId, quote) =>
+      submitMutation(buildRequoteMutation(requestId, quote)),
+    addPayment: (request, entry) =>
+      submitMutation(
+        buildAddPaymentMutation(request, {
+          ...entry,
+          id: createId(),
+          rateUsed: request.rateUsed,
+          paidAt: clock.getNow().toISOString(),
+        }),
+      ),
+  };
+}

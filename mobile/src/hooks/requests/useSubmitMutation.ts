@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { useOutbox, type Mutation } from '../useOutbox';
+
+/** `errorMessage` is text for the user. */
+export type SaveResult = { ok: true } | { ok: false; errorMessage: string };
+
+/** Returns `submit` for forms: it never rejects, and a queued write is a success. */
+export function useSubmitMutation(): (
+  mutation: Mutation,
+) => Promise<SaveResult> {
+  const { t } = useTranslation();
+  const { submit } = useOutbox();
+  return async mutation => {
+    try {
+      const result = await submit(mutation);
+      return result.status === 'rejected'
+        ? { ok: false, errorMessage: t(`requests.sync.error.${result.cause}`) }
+        : { ok: true };
+    } catch {
+      return { ok: false, errorMessage: t('requests.sync.error.storage') };
+    }
+  };
+}

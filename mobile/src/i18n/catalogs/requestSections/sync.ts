@@ -1,0 +1,54 @@
+const es = {
+  status: { pending: 'Sin sincronizar', rejected: 'No se guardó' },
+  error: {
+    'permission-denied':
+      'El servidor no aceptó el cambio. Puede que haya cambiado en otro equipo.',
+    'not-found': 'El cobro fue eliminado en otro equipo.',
+    'invalid-argument': 'El servidor no aceptó estos datos.',
+    storage:
+      'No se pudo guardar en el teléfono. Libera espacio e intenta de nuevo.',
+  },
+  rejected: {
+    create: 'No se guardó el cobro',
+    edit: 'No se guardaron los cambios',
+    quote: 'No se guardó el nuevo monto',
+    markPaid: 'No se marcó como pagado',
+    reopen: 'No se reabrió el cobro',
+    recordSend: 'No se contó el envío',
+    addPayment: 'No se guardó el abono',
+    removePayment: 'No se eliminó el abono',
+    delete: 'No se eliminó el cobro',
+    paymentProfile: 'No se guardó tu pago móvil',
+  },
+  discard: 'Descartar',
+  discardTitle: '¿Descartar este cambio?',
+  discardMessage: 'Solo existe en este teléfono y no podrás recuperarlo.',
+};
+
+const en: typeof es = {
+  status: { pending: 'Not synced', rejected: 'Not saved' },
+  error: {
+    'permission-denied':
+      "The server didn't accept the change. It may have changed on another device.",
+    'not-found': 'The request was deleted on another device.',
+    'invalid-argument': "The server didn't accept this data.",
+    storage: "Couldn't save on this phone. Free up space and try again.",
+  },
+  rejected: {
+    create: "The request wasn't saved",
+    edit: "The changes weren't saved",
+    quote: "The new amount wasn't saved",
+    markPaid: "It wasn't marked paid",
+    reopen: "The request wasn't reopened",
+    recordSend: "The send wasn't counted",
+    addPayment: "The payment wasn't saved",
+    removePayment: "The payment wasn't removed",
+    delete: "The request wasn't deleted",
+    paymentProfile: "Your Pago Móvil details weren't saved",
+  },
+  discard: 'Discard',
+  discardTitle: 'Discard this change?',
+  discardMessage: "It exists only on this phone and can't be recovered.",
+};
+
+export default { es, en };
