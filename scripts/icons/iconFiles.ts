@@ -4,7 +4,7 @@ import { drawIcon } from './drawIcon';
 export type IconFile = { relativePath: string; pixelSize: number; svg: string };
 
 const IOS_ASSETS = 'ios/Morocota/Images.xcassets';
-const LAUNCH_MARK_DP = 88;
+const LAUNCH_MARK_DP = 96;
 const LAUNCH_MARK = drawIcon('transparent', 1);
 
 const ANDROID_DENSITIES = {
