@@ -51,6 +51,11 @@ service cloud.firestore {
       return value is number && value > 0 && value <= 1000000;
     }
 
+    // The upper bound is the largest amount times the largest rate.
+    function isBsAmount(value) {
+      return value is number && value >= 0 && value <= 10000000000000;
+    }
+
     function isRateType(value) {
       return value in ['BCV', 'P2P', 'AVG'];
     }
@@ -134,7 +139,7 @@ service cloud.firestore {
           && isRate(data.rateUsed)
           && data.rateValueDate.matches('\\d{4}-\\d{2}-\\d{2}')
           && isInstant(data.quotedAt)
-          && data.amountBs is number
+          && isBsAmount(data.amountBs)
           && math.abs(data.amountBs - data.amount * data.rateUsed) <= 0.006 + data.amountBs / 1000000000000000.0;
       }
 
@@ -157,7 +162,7 @@ service cloud.firestore {
       function isValidPayment(payment) {
         return hasFields(payment, ['id', 'amountBs', 'rateUsed', 'paidAt', 'reference'])
           && isText(payment.id, 1, 64)
-          && payment.amountBs is number && payment.amountBs > 0 && payment.amountBs <= 10000000000000
+          && isBsAmount(payment.amountBs) && payment.amountBs > 0
           && isRate(payment.rateUsed)
           && isInstant(payment.paidAt)
           && (payment.reference == null || isText(payment.reference, 1, 30));
