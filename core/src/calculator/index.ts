@@ -1,2 +1,3 @@
 export * from './conversion';
 export * from './quickAmounts';
+export * from './calculatorInput';

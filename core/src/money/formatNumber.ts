@@ -66,3 +66,11 @@ export function formatPercent(
       : new Big(percent).round(decimalCount).toFixed(decimalCount);
   return `${text}%`;
 }
+
+/**
+ * Formats text for an input field: `5000`, `12,50`. It has no grouping, since
+ * deleting a digit of `5.000` would turn the dot into a decimal separator.
+ */
+export function formatEditableAmount(amount: number): string {
+  return formatUngroupedDecimal(amount).replace(/,00$/, '');
+}

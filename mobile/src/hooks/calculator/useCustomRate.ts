@@ -1,0 +1,42 @@
+import type { ForeignCurrency } from '@morocota/core';
+import { useCallback, useState } from 'react';
+import { useStoredValue, type StoredValueDefinition } from '../useStoredValue';
+
+type RateTexts = Partial<Record<ForeignCurrency, string>>;
+
+type CustomRate = {
+  rateText: string;
+  setRateText: (currency: ForeignCurrency, rateText: string) => void;
+};
+
+// One per currency, so that a remembered dollar rate never prices a euro.
+const CUSTOM_RATES: StoredValueDefinition<RateTexts> = {
+  scope: 'user',
+  key: 'customRates',
+  version: 1,
+  defaultValue: {},
+};
+
+export function useCustomRate(selectedCurrency: ForeignCurrency): CustomRate {
+  const { value: storedTexts, updateValue } = useStoredValue(CUSTOM_RATES);
+  // A controlled input needs its text synchronously, before storage responds.
+  const [typedTexts, setTypedTexts] = useState<RateTexts>({});
+  const setRateText = useCallback(
+    (currency: ForeignCurrency, rateText: string) => {
+      const addText = (texts: RateTexts): RateTexts => ({
+        ...texts,
+        [currency]: rateText,
+      });
+      setTypedTexts(addText);
+      updateValue(addText).catch(error =>
+        console.warn(`Storing the ${currency} custom rate failed.`, error),
+      );
+    },
+    [updateValue],
+  );
+  return {
+    rateText:
+      typedTexts[selectedCurrency] ?? storedTexts[selectedCurrency] ?? '',
+    setRateText,
+  };
+}
