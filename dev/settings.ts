@@ -11,10 +11,15 @@ export const PORTS = {
   control: 8700,
   rateSource: 8701,
   gemini: 8702,
+  previewProxy: 8703,
   preview: 8710,
 };
 
 export const APP_VERSION = '1.0.0';
+export const APP_CONFIG = {
+  latestVersion: APP_VERSION,
+  minVersion: APP_VERSION,
+};
 export const DEMO_EMAIL = 'demo@morocota.test';
 
 export function getLoopbackUrl(port: number): string {

@@ -21,11 +21,13 @@ export function getGeminiSettings(): GeminiSettings {
     : { apiKey: 'fake', model, baseUrl: getLoopbackUrl(PORTS.gemini) };
 }
 
+/** Each `MOROCOTA_*_URL` replaces one endpoint of the fake server with a live one. */
 export function getRateSourceSettings(): RateSourceSettings {
   const origin = getLoopbackUrl(PORTS.rateSource);
   return {
-    bcvUrl: `${origin}/bcv`,
-    bcvIntermediateUrl: `${origin}/intermediate.crt`,
-    p2pUrl: `${origin}/p2p`,
+    bcvUrl: process.env.MOROCOTA_BCV_URL ?? `${origin}/bcv`,
+    bcvIntermediateUrl:
+      process.env.MOROCOTA_BCV_INTERMEDIATE_URL ?? `${origin}/intermediate.crt`,
+    p2pUrl: process.env.MOROCOTA_P2P_URL ?? `${origin}/p2p`,
   };
 }

@@ -58,7 +58,7 @@ const PERMISSION_DENIED: ProxyResponse = {
 };
 
 /** Starts the network of one device: an HTTP proxy in front of the emulators. */
-export async function startNetworkProxy(): Promise<NetworkProxy> {
+export async function startNetworkProxy(port = 0): Promise<NetworkProxy> {
   const requests: LoggedRequest[] = [];
   const stubbedDocuments: DocumentsByPath = {};
   let rules: { pattern: string; interception: Interception }[] = [];
@@ -131,7 +131,7 @@ export async function startNetworkProxy(): Promise<NetworkProxy> {
   // Without a timeout the server never closes a socket that a client is about to reuse.
   const server = createServer({ keepAliveTimeout: 0 }, handleRequest);
   return {
-    ...(await listenOnLoopback(server, 0)),
+    ...(await listenOnLoopback(server, port)),
     setIsOnline: nextIsOnline => {
       isOnline = nextIsOnline;
       if (!isOnline) {

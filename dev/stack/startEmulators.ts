@@ -6,6 +6,7 @@ import { createInterface } from 'node:readline';
 import { buildFunctions } from '../functions/buildFunctions';
 import { PROJECT_ID } from '../settings';
 import { BUILD_DIRECTORY, ROOT_DIRECTORY } from './paths';
+import type { AddCleanup } from './runCommand';
 
 export const EMULATOR_LOG_PATH = path.join(BUILD_DIRECTORY, 'emulators.log');
 
@@ -13,14 +14,10 @@ const READY_MESSAGE = 'All emulators ready';
 const LOAD_FAILURE_MESSAGE = 'Failed to load function definition';
 const CLI_CONFIG_DIRECTORY = path.join(BUILD_DIRECTORY, 'firebase-cli');
 
-/**
- * Starts Auth, Firestore and Functions and resolves when they accept requests.
- * Aborting `signal` stops them; this process stays alive until they have exited.
- */
-export async function startEmulators(signal: AbortSignal): Promise<void> {
+/** Starts Auth, Firestore and Functions and resolves when they accept requests. */
+export async function startEmulators(addCleanup: AddCleanup): Promise<void> {
   await buildFunctions();
   writeCliConfig();
-  signal.throwIfAborted();
   const cli = spawn(
     'firebase',
     [
@@ -37,7 +34,14 @@ export async function startEmulators(signal: AbortSignal): Promise<void> {
       detached: true,
     },
   );
-  signal.addEventListener('abort', () => cli.kill('SIGINT'));
+  const exit = once(cli, 'exit');
+  const stopCli = (): boolean => cli.kill('SIGINT');
+  addCleanup(() => {
+    stopCli();
+    return exit;
+  });
+  // An uncaught error skips the cleanups.
+  process.on('exit', stopCli);
 
   const log = createWriteStream(EMULATOR_LOG_PATH);
   cli.stdout.pipe(log, { end: false });
@@ -48,7 +52,7 @@ export async function startEmulators(signal: AbortSignal): Promise<void> {
       reject(
         new Error(`The emulators did not start: see ${EMULATOR_LOG_PATH}`),
       );
-    once(cli, 'exit').then(rejectStart, reject);
+    exit.then(rejectStart, reject);
     createInterface({ input: cli.stdout }).on('line', line => {
       if (line.includes(LOAD_FAILURE_MESSAGE)) {
         rejectStart();
