@@ -3,7 +3,7 @@ const reactNativePreset = require('@react-native/jest-preset');
 // These packages publish ES modules or Flow source, so Babel must transform them.
 const TRANSFORMED_PACKAGES = [
   '(@react-native[^/]*|@react-navigation|@firebase)/',
-  '(react-native[^/]*|lucide-react-native|firebase|d3-color)/',
+  '(react-native[^/]*|lucide-react-native|firebase|d3-color|uuid)/',
 ];
 
 const sharedOptions = {
@@ -14,6 +14,9 @@ const sharedOptions = {
 
 module.exports = {
   testTimeout: 60_000,
+  // Whole-app tests share the rate documents, so files run one at a time.
+  maxWorkers: 1,
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     {
       ...sharedOptions,
@@ -28,6 +31,7 @@ module.exports = {
       testMatch: ['<rootDir>/**/*.test.tsx'],
       resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/tests/support/setUpReactNative.ts'],
       transform: { ...reactNativePreset.transform, '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: [
         `node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
