@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import type { RefreshQuery } from '../store/documents/documentQueries';
 import { hasLastFetchFailed } from './hasLastFetchFailed';
 
@@ -26,6 +26,13 @@ export function useReadStatus(
     async () => (await refetch()).isSuccess,
     [refetch],
   );
+  // A list refresh removes a document that has left the list from the cache.
+  const isEvicted = result.isSuccess && !isLoaded;
+  useEffect(() => {
+    if (isEvicted) {
+      refetch();
+    }
+  }, [isEvicted, refetch]);
   const isLoading = !isRestored || (!isLoaded && !hasFailed);
   return { isLoaded, isLoading, hasFailed, refresh };
 }

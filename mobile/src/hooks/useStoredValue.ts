@@ -14,6 +14,9 @@ type StoredValueResult<Value> = {
   /** `defaultValue` while loading, and if storage cannot be read. */
   value: Value;
   isLoading: boolean;
+  /** Storage could not be read; `reload` tries again. */
+  hasFailed: boolean;
+  reload: () => Promise<void>;
   /** Resolves once the value is stored. Rejects if storage fails. */
   setValue: (value: Value) => Promise<void>;
   updateValue: StoredValue<Value>['update'];
@@ -41,6 +44,8 @@ export function useStoredValue<Value>(
   return {
     value,
     isLoading: status === 'loading',
+    hasFailed: status === 'failed',
+    reload: storedValue.load,
     setValue,
     updateValue: storedValue.update,
   };

@@ -3,6 +3,8 @@ import {
   signInToFirebase,
   signOutOfFirebase,
 } from '../api/authentication';
+import { deletePushToken } from '../api/deletePushToken';
+import type { KeyValueStorage, Services } from '../services/services';
 import { createObservable, type Observable } from './observable';
 import { OUTBOX_FORMAT } from './outbox/outboxEntries';
 import { createUserStorage } from './scopedStorage';
@@ -16,6 +18,9 @@ import {
 
 export type SignOutReason = 'revoked' | 'deleted';
 
+/** `locked`: requested from the Lock screen, by someone who may not be the user. */
+type SignOutCause = SignOutReason | 'locked';
+
 export type SessionState =
   | { status: 'loading' }
   | { status: 'signedOut'; signOutReason: SignOutReason | null }
@@ -25,16 +30,18 @@ export type Session = Observable<SessionState> & {
   /** Resumes the stored session, without a network call. */
   restore: () => Promise<void>;
   signInWithToken: (token: string) => Promise<void>;
-  /** Removes the user's local data. `revoked` keeps the outbox. */
-  signOut: (reason?: SignOutReason) => Promise<void>;
+  /** Removes the user's local data. `revoked` and `locked` keep the outbox. Never rejects. */
+  signOut: (cause?: SignOutCause) => Promise<void>;
   /** Signs out if the server denies the session. Never rejects. */
   check: () => Promise<void>;
 };
 
-type SessionSettings = Omit<UserDataSettings, 'userId' | 'onAccessDenied'>;
+type SessionSettings = Omit<UserDataSettings, 'userId' | 'onAccessDenied'> & {
+  services: Pick<Services, 'push'>;
+};
 
 export function createSession(settings: SessionSettings): Session {
-  const { firebase, storage } = settings.services;
+  const { firebase, storage, push } = settings.services;
   const state = createObservable<SessionState>({ status: 'loading' });
   const runTransition = createSerialQueue();
   // Outlives its session: a deletion can be confirmed after the revocation
@@ -54,30 +61,24 @@ export function createSession(settings: SessionSettings): Session {
     return userData;
   }
 
-  async function endSession(reason: SignOutReason | null): Promise<void> {
-    state.setValue({ status: 'signedOut', signOutReason: reason });
-    try {
-      if (lastUserData !== null) {
-        await lastUserData.close();
-        await removeUserKeys(lastUserData.userId, reason === 'revoked');
+  async function endSession(cause: SignOutCause | null): Promise<void> {
+    const signOutReason = cause === 'locked' ? null : cause;
+    state.setValue({ status: 'signedOut', signOutReason });
+    if (lastUserData !== null) {
+      const { userId } = lastUserData;
+      const keepsOutbox = cause === 'revoked' || cause === 'locked';
+      await lastUserData.close();
+      await removeUserKeys(storage, userId, keepsOutbox).catch(logFailure);
+      await writeUserId(storage, null).catch(logFailure);
+      // After a revocation or a deletion the server has removed the token.
+      if (signOutReason === null) {
+        await push
+          .getToken()
+          .then(token => deletePushToken(firebase, userId, token))
+          .catch(() => {});
       }
-      await writeUserId(storage, null);
-    } finally {
-      await signOutOfFirebase(firebase);
     }
-  }
-
-  async function removeUserKeys(
-    userId: string,
-    keepsOutbox: boolean,
-  ): Promise<void> {
-    const userStorage = createUserStorage(storage, userId);
-    const keys = await userStorage.getAllKeys();
-    await Promise.all(
-      keys
-        .filter(key => !(keepsOutbox && key.startsWith(OUTBOX_FORMAT.key)))
-        .map(userStorage.removeItem),
-    );
+    await signOutOfFirebase(firebase).catch(logFailure);
   }
 
   async function endSessionIfRevoked(): Promise<void> {
@@ -95,11 +96,9 @@ export function createSession(settings: SessionSettings): Session {
   }
 
   function check(): Promise<void> {
-    activeCheck ??= endSessionIfRevoked()
-      .catch(error => console.warn('The session check failed.', error))
-      .finally(() => {
-        activeCheck = null;
-      });
+    activeCheck ??= endSessionIfRevoked().finally(() => {
+      activeCheck = null;
+    });
     return activeCheck;
   }
 
@@ -112,7 +111,8 @@ export function createSession(settings: SessionSettings): Session {
       runTransition(async () => {
         const userId = await readUserId(storage).catch(() => null);
         if (userId === null) {
-          state.setValue({ status: 'signedOut', signOutReason: null });
+          // Also completes a sign-out that the end of the process interrupted.
+          await endSession(null);
           return;
         }
         const userData = await openUserData(userId);
@@ -133,6 +133,24 @@ export function createSession(settings: SessionSettings): Session {
         state.setValue({ status: 'signedIn', userData });
       }),
 
-    signOut: reason => runTransition(() => endSession(reason ?? null)),
+    signOut: cause => runTransition(() => endSession(cause ?? null)),
   };
+}
+
+async function removeUserKeys(
+  storage: KeyValueStorage,
+  userId: string,
+  keepsOutbox: boolean,
+): Promise<void> {
+  const userStorage = createUserStorage(storage, userId);
+  const keys = await userStorage.getAllKeys();
+  await Promise.all(
+    keys
+      .filter(key => !(keepsOutbox && key.startsWith(OUTBOX_FORMAT.key)))
+      .map(userStorage.removeItem),
+  );
+}
+
+function logFailure(error: unknown): void {
+  console.warn('A sign-out step failed.', error);
 }

@@ -71,6 +71,7 @@ export function createCollectionCache({
   // each other.
   let logicalTime = 0;
   const updateTimes = new Map<string, number>();
+  const listTimes = new Map<string, number>();
   const snapshot = createObservable(createSnapshot());
   outboxEntries.subscribe(() => setState(state));
 
@@ -125,6 +126,7 @@ export function createCollectionCache({
   ): Promise<void> {
     const pinnedIds = getPinnedIds();
     const documents = new Map(state.documents);
+    let hasChanged = lists !== state.lists;
     for (const [id, document] of results) {
       if (pinnedIds.has(id) || (updateTimes.get(id) ?? 0) > startTime) {
         continue;
@@ -135,10 +137,13 @@ export function createCollectionCache({
         updateTimes.set(id, startTime);
         documents.set(id, replaceEqualDeep(documents.get(id), document));
       }
+      hasChanged ||= documents.get(id) !== state.documents.get(id);
     }
-    setState({ ...state, documents, lists });
-    // With storage full, the response is still worth showing.
-    await writeCollection(storage, collection, state).catch(() => {});
+    if (hasChanged) {
+      setState({ ...state, documents, lists });
+      // With storage full, the response is still worth showing.
+      await writeCollection(storage, collection, state).catch(() => {});
+    }
   }
 
   return {
@@ -150,12 +155,21 @@ export function createCollectionCache({
       const { name = DEFAULT_LIST_NAME, filters = [] } = query;
       const startTime = await startRead();
       const fetchedDocuments = await fetchOwnedDocuments(connection, query);
+      if ((listTimes.get(name) ?? 0) > startTime) {
+        return;
+      }
+      listTimes.set(name, startTime);
       const results: ReadResults = new Map();
       selectDocuments(state.documents, filters).forEach(({ id }) =>
         results.set(id, undefined),
       );
       fetchedDocuments.forEach(document => results.set(document.id, document));
-      await finishRead(startTime, results, { ...state.lists, [name]: filters });
+      const lists = { ...state.lists, [name]: filters };
+      await finishRead(
+        startTime,
+        results,
+        replaceEqualDeep(state.lists, lists),
+      );
     },
 
     async refreshDocument(id) {

@@ -48,14 +48,19 @@ export function createCollectionView(
 
 export function applyEntry(
   documents: Map<string, OwnedDocument | null>,
-  { mutation, baseDocument }: OutboxEntry,
+  { mutation, baseDocument, rejection }: OutboxEntry,
 ): void {
   const cachedDocument = documents.get(mutation.documentId);
   const document = cachedDocument === undefined ? baseDocument : cachedDocument;
   const isUnknown = cachedDocument === undefined && baseDocument === null;
-  if (!isUnknown || mutation.type !== 'update') {
-    documents.set(mutation.documentId, applyMutation(document, mutation));
+  if (mutation.type === 'update' && isUnknown) {
+    return;
   }
+  // A create never replaces a document, but a rejected one must stay visible.
+  if (mutation.type === 'create' && document !== null && rejection === null) {
+    return;
+  }
+  documents.set(mutation.documentId, applyMutation(document, mutation));
 }
 
 export function selectDocuments(

@@ -7,6 +7,7 @@ import {
 import type { UserConnection } from '../../api/userConnection';
 import { createId } from '../createId';
 import type { CollectionCache } from '../documents/collectionCache';
+import { createObservable } from '../observable';
 import { createSerialQueue } from '../serialQueue';
 import type { StoredValue } from '../storedValue';
 import {
@@ -35,6 +36,8 @@ export type Outbox = {
   stop: () => void;
 };
 
+type Commit = { entryId: string; result: CommitResult };
+
 type OutboxSettings = {
   connection: UserConnection;
   entries: StoredValue<OutboxEntry[]>;
@@ -55,7 +58,7 @@ export function createOutbox({
   isOnline,
 }: OutboxSettings): Outbox {
   const runAppend = createSerialQueue();
-  const resultListeners = new Map<string, (result: CommitResult) => void>();
+  const lastCommit = createObservable<Commit | null>(null);
   let activeDrain: Promise<void> | null = null;
   let backoffTimer: ReturnType<typeof setTimeout> | undefined;
   let backoffMs = MIN_BACKOFF_MS;
@@ -90,7 +93,7 @@ export function createOutbox({
     } else {
       await entries.update(current => setRejection(current, id, result.cause));
     }
-    resultListeners.get(id)?.(result);
+    lastCommit.setValue({ entryId: id, result });
     if (!hasPendingEntry(getPath(mutation))) {
       // Picks up changes by other devices; after a failure the next read does.
       cache.refreshDocument(mutation.documentId).catch(() => {});
@@ -136,12 +139,17 @@ export function createOutbox({
     return new Promise(resolve => {
       const finish = (result: SubmitResult): void => {
         clearTimeout(timer);
-        resultListeners.delete(entryId);
+        unsubscribe();
         resolve(result);
       };
       const finishAsQueued = (): void => finish({ status: 'queued' });
       const timer = setTimeout(finishAsQueued, SUBMIT_TIMEOUT_MS);
-      resultListeners.set(entryId, finish);
+      const unsubscribe = lastCommit.subscribe(() => {
+        const commit = lastCommit.getValue();
+        if (commit?.entryId === entryId) {
+          finish(commit.result);
+        }
+      });
       drain().then(finishAsQueued);
     });
   }
