@@ -1,5 +1,50 @@
+import { onDocumentWritten } from 'firebase-functions/firestore';
+import { onSchedule } from 'firebase-functions/scheduler';
 import type { ServerDependencies } from '../serverDependencies';
+import { checkRateAlerts } from './checkRateAlerts';
+import { createInboxSender } from './createInboxSender';
+import { sendDailySummaries } from './sendDailySummaries';
+import { syncAlertState } from './syncAlertState';
 
-export function createAlertFunctions(_dependencies: ServerDependencies) {
-  return {};
+// The phone's inbox query overlaps its cursor by more than this.
+const SEND_TIMEOUT_SECONDS = 540;
+
+export function createAlertFunctions({
+  firestore,
+  getNow,
+  region,
+}: ServerDependencies) {
+  const dependencies = {
+    firestore,
+    getNow,
+    pushSender: createInboxSender(firestore),
+  };
+  const sendOptions = {
+    region,
+    timeoutSeconds: SEND_TIMEOUT_SECONDS,
+    memory: '512MiB',
+  } as const;
+
+  return {
+    syncAlertState: onDocumentWritten(
+      { region, document: 'alertSettings/{alertId}', retry: true },
+      event => syncAlertState(dependencies, event.params.alertId),
+    ),
+    // Every successful fetch rewrites this document, even with equal values,
+    // which is what fires an alert whose cooldown has just ended.
+    checkRateAlerts: onDocumentWritten(
+      { ...sendOptions, document: 'rateSummaries/latest' },
+      () => checkRateAlerts(dependencies),
+    ),
+    sendDailySummaries: onSchedule(
+      {
+        ...sendOptions,
+        schedule: '0 9 * * *',
+        timeZone: 'America/Caracas',
+        retryCount: 3,
+        minBackoffSeconds: 60,
+      },
+      () => sendDailySummaries(dependencies),
+    ),
+  };
 }

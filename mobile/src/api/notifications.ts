@@ -1,52 +1,43 @@
 import type { AlertNotification } from '@morocota/core';
-import {
-  collection,
-  getDocs,
-  limit,
-  orderBy,
-  query,
-  where,
-  type Firestore,
-  type QueryConstraint,
-} from 'firebase/firestore/lite';
+import { deleteDoc, doc, limit, orderBy, where } from 'firebase/firestore/lite';
+import { fetchOwnedDocuments } from './documents';
+import type { UserConnection } from './userConnection';
 
 const RECENT_NOTIFICATION_COUNT = 10;
 
 /** Returns the user's latest notifications, newest first. */
 export function fetchRecentNotifications(
-  firestore: Firestore,
-  userId: string,
+  connection: UserConnection,
 ): Promise<AlertNotification[]> {
-  return fetchNotifications(firestore, userId, [
+  return fetchOwnedDocuments(connection, { collection: 'notifications' }, [
+    orderBy('createdAt', 'desc'),
     limit(RECENT_NOTIFICATION_COUNT),
   ]);
 }
 
-/** Returns the notifications sent to `token` after `since`, newest first. */
+/** Returns the notifications sent to `token` since `startTime`, newest first. */
 export function fetchDeviceNotifications(
-  firestore: Firestore,
-  userId: string,
+  connection: UserConnection,
   token: string,
-  since: Date,
+  startTime: Date,
 ): Promise<AlertNotification[]> {
-  return fetchNotifications(firestore, userId, [
+  return fetchOwnedDocuments(connection, { collection: 'notifications' }, [
     where('tokens', 'array-contains', token),
-    where('createdAt', '>', since.toISOString()),
+    where('createdAt', '>=', startTime.toISOString()),
+    orderBy('createdAt', 'desc'),
   ]);
 }
 
-async function fetchNotifications(
-  firestore: Firestore,
-  userId: string,
-  constraints: QueryConstraint[],
-): Promise<AlertNotification[]> {
-  const snapshot = await getDocs(
-    query(
-      collection(firestore, 'notifications'),
-      where('userId', '==', userId),
-      orderBy('createdAt', 'desc'),
-      ...constraints,
-    ),
+export function getPushTokenId(userId: string, token: string): string {
+  return `${userId}_${token}`;
+}
+
+export function deletePushToken(
+  connection: UserConnection,
+  token: string,
+): Promise<void> {
+  const tokenId = getPushTokenId(connection.userId, token);
+  return connection.run(firestore =>
+    deleteDoc(doc(firestore, 'pushTokens', tokenId)),
   );
-  return snapshot.docs.map(document => document.data() as AlertNotification);
 }

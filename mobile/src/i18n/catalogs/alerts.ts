@@ -1,5 +1,56 @@
-const es = { channelName: 'Alertas de tasas' };
+const es = {
+  channelName: 'Alertas de tasas',
+  introduction:
+    'Te avisamos cuando una tasa se mueva, como mucho una vez cada 6 horas.',
+  toggleLabel: 'Alerta de {{rateName}}',
+  nextRate: '{{value}} desde el {{day}}',
+  rateUnknown: 'Sin tasa por ahora',
+  threshold: 'Si cambia',
+  increaseThreshold: 'Aumentar el porcentaje de {{rateName}}',
+  decreaseThreshold: 'Reducir el porcentaje de {{rateName}}',
+  triggerValues: 'Si sube a {{upperValue}} o baja a {{lowerValue}}',
+  baseline: 'Se compara con {{value}}',
+  baselineUnknown: 'Empezamos a comparar en cuanto haya una tasa.',
+  cooldown: 'El próximo aviso puede llegar desde las {{time}}',
+  dailySummary: 'Resumen diario',
+  dailySummaryTime: '9:00\u00A0a.\u00A0m., hora de Venezuela',
+  deliveryNote:
+    'Con la app abierta, el aviso llega en un minuto. Con la app cerrada, tu teléfono decide cuándo: 15 minutos o más. En iPhone no llega si fuerzas el cierre de la app.',
+  permissionDenied: 'Este teléfono no permite las notificaciones de Morocota.',
+  openSettings: 'Abrir ajustes',
+  offline: 'Tus cambios se aplicarán cuando vuelva la conexión.',
+  loadFailedTitle: 'No pudimos cargar tus alertas',
+  loadFailedMessage: 'Revisa tu conexión e intenta de nuevo.',
+  recent: 'Avisos recientes',
+  recentEmpty: 'Aquí verás los avisos que te enviemos.',
+  recentFailed: 'No pudimos cargar tus avisos.',
+};
 
-const en: typeof es = { channelName: 'Rate alerts' };
+const en: typeof es = {
+  channelName: 'Rate alerts',
+  introduction: 'We tell you when a rate moves, at most once every 6 hours.',
+  toggleLabel: '{{rateName}} alert',
+  nextRate: '{{value}} from {{day}}',
+  rateUnknown: 'No rate yet',
+  threshold: 'If it moves',
+  increaseThreshold: 'Increase the {{rateName}} percentage',
+  decreaseThreshold: 'Decrease the {{rateName}} percentage',
+  triggerValues: 'If it rises to {{upperValue}} or falls to {{lowerValue}}',
+  baseline: 'Compared with {{value}}',
+  baselineUnknown: 'We start comparing as soon as there is a rate.',
+  cooldown: 'The next alert can arrive from {{time}}',
+  dailySummary: 'Daily summary',
+  dailySummaryTime: '9:00\u00A0AM, Venezuela time',
+  deliveryNote:
+    'With the app open, an alert arrives within a minute. With the app closed, your phone decides when: 15 minutes or more. On iPhone, none arrives if you force quit the app.',
+  permissionDenied: 'This phone does not allow notifications from Morocota.',
+  openSettings: 'Open settings',
+  offline: 'Your changes will apply when you are back online.',
+  loadFailedTitle: "Couldn't load your alerts",
+  loadFailedMessage: 'Check your connection and try again.',
+  recent: 'Recent alerts',
+  recentEmpty: 'The alerts we send you will appear here.',
+  recentFailed: "Couldn't load your recent alerts.",
+};
 
 export default { es, en };

@@ -1,6 +1,7 @@
 import { DAY_MS, MINUTE_MS, type NotificationTopic } from '@morocota/core';
 import uuid from 'react-native-uuid';
 import { fetchDeviceNotifications } from '../../api/notifications';
+import { createUserConnection } from '../../api/userConnection';
 import type { Services } from '../services';
 import type { PushMessage } from './pushService';
 
@@ -50,17 +51,16 @@ export function createInbox({
 
   async function fetchNewMessages(userId: string): Promise<PushMessage[]> {
     const cursors = await loadCursors();
-    const sinceMs = Math.max(
+    const startTimeMs = Math.max(
       clock.getNow().getTime() - MAX_MESSAGE_AGE_MS,
       ...Object.values(cursors).map(
         createdAt => Date.parse(createdAt) - QUERY_OVERLAP_MS,
       ),
     );
     const notifications = await fetchDeviceNotifications(
-      firebase.firestore,
-      userId,
+      createUserConnection({ firebase, userId }),
       await getToken(),
-      new Date(sinceMs),
+      new Date(startTimeMs),
     );
     // Oldest first, so that an interrupted delivery resumes after its cursor.
     return selectNewestPerTopic(notifications)

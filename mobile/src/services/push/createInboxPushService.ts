@@ -50,6 +50,7 @@ export function createInboxPushService(
       return;
     }
     for (const message of await inbox.fetchNewMessages(userId)) {
+      // The user may have signed out during the fetch.
       if (firebase.auth.currentUser?.uid !== userId) {
         return;
       }

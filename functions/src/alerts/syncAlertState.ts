@@ -1,0 +1,41 @@
+import {
+  applyAlertSetting,
+  getWatchedRates,
+  type AlertSetting,
+  type AlertState,
+} from '@morocota/core';
+import type { ServerDependencies } from '../serverDependencies';
+import { fetchRateSnapshots } from './fetchRateSnapshots';
+
+/**
+ * Updates `alertStates/{alertId}` from the stored setting. The event's data is
+ * not used, because events can be repeated or arrive out of order.
+ */
+export async function syncAlertState(
+  { firestore, getNow }: Pick<ServerDependencies, 'firestore' | 'getNow'>,
+  alertId: string,
+): Promise<void> {
+  const rates = getWatchedRates(await fetchRateSnapshots(firestore), getNow());
+  const stateReference = firestore.doc(`alertStates/${alertId}`);
+
+  await firestore.runTransaction(async transaction => {
+    const [settingDocument, stateDocument] = await transaction.getAll(
+      firestore.doc(`alertSettings/${alertId}`),
+      stateReference,
+    );
+    const setting = settingDocument?.data() as AlertSetting | undefined;
+    const isUserDeleted =
+      setting === undefined ||
+      !(await transaction.get(firestore.doc(`users/${setting.userId}`))).exists;
+    if (isUserDeleted) {
+      transaction.delete(stateReference);
+      return;
+    }
+    const state = (stateDocument?.data() as AlertState | undefined) ?? null;
+    const currentValue = rates[setting.source]?.value ?? null;
+    transaction.set(
+      stateReference,
+      applyAlertSetting(state, setting, currentValue),
+    );
+  });
+}
