@@ -4,7 +4,7 @@ import { LOOPBACK_HOST, PORTS } from '../settings';
 import { findExecutable } from './findExecutable';
 
 const INSTALL_HINTS = {
-  java: 'Install a JDK, version 21 or later.',
+  java: 'Install a Java runtime; the Firestore emulator needs it.',
   firebase: 'Install it with: npm install --global firebase-tools',
 };
 
