@@ -1,5 +1,81 @@
-const es = {};
+const es = {
+  headline: 'La tasa de hoy.',
+  headlineAccent: 'Tu cobro en segundos.',
+  introduction: 'Entra con tu correo. Te enviamos un código, sin contraseñas.',
+  email: 'Correo',
+  emailPlaceholder: 'tu@correo.com',
+  sendCode: 'Enviar código',
+  noTracking: 'Sin anuncios ni rastreo ·',
+  privacy: 'Privacidad',
+  offline: 'Necesitas internet para entrar.',
+  signOutReason: {
+    revoked:
+      'Se cerraron todas las sesiones de tu cuenta. Entra de nuevo para continuar.',
+    deleted: 'Eliminamos tu cuenta y tus datos.',
+  },
+  sendFailed: 'No se pudo enviar. Intenta de nuevo.',
+  sendRefused: {
+    locked: 'Demasiados intentos. Pide otro código en {{duration}}.',
+    rateLimited: 'Ya pediste muchos códigos. Pide otro en {{duration}}.',
+  },
+  minutes_one: '1 minuto',
+  minutes_other: '{{count}} minutos',
+  hours_one: '1 hora',
+  hours_other: '{{count}} horas',
+  codeTitle: 'Revisa tu correo',
+  codeSentTo: 'Enviamos un código a',
+  codeLifetime: 'Vence en {{minuteCount}} minutos.',
+  code: 'Código de 6 dígitos',
+  verifying: 'Verificando…',
+  wrongCode_one: 'Ese código no es. Te queda 1 intento.',
+  wrongCode_other: 'Ese código no es. Te quedan {{count}} intentos.',
+  codeExpired: 'Ese código venció o ya se usó. Pide uno nuevo.',
+  locked: 'Demasiados intentos. Por seguridad, espera para pedir otro código.',
+  verifyFailed: 'No se pudo verificar el código.',
+  resend: 'Reenviar código',
+  resendIn: 'Reenviar código en {{time}}',
+  resent: 'Te enviamos un código nuevo',
+  spamHint: '¿No llega? Busca en la carpeta de spam.',
+};
 
-const en: typeof es = {};
+const en: typeof es = {
+  headline: "Today's rate.",
+  headlineAccent: 'Your request in seconds.',
+  introduction: "Sign in with your e-mail. We'll send a code, no passwords.",
+  email: 'E-mail',
+  emailPlaceholder: 'you@mail.com',
+  sendCode: 'Send code',
+  noTracking: 'No ads or tracking ·',
+  privacy: 'Privacy',
+  offline: 'Signing in needs internet.',
+  signOutReason: {
+    revoked:
+      'Your account was signed out on all devices. Sign in again to continue.',
+    deleted: 'Your account and your data were deleted.',
+  },
+  sendFailed: "Couldn't send, try again",
+  sendRefused: {
+    locked: 'Too many attempts. Ask for another code in {{duration}}.',
+    rateLimited: 'You asked for too many codes. Try again in {{duration}}.',
+  },
+  minutes_one: '1 minute',
+  minutes_other: '{{count}} minutes',
+  hours_one: '1 hour',
+  hours_other: '{{count}} hours',
+  codeTitle: 'Check your e-mail',
+  codeSentTo: 'We sent a code to',
+  codeLifetime: 'It expires in {{minuteCount}} minutes.',
+  code: '6-digit code',
+  verifying: 'Verifying…',
+  wrongCode_one: "That's not the code. 1 attempt left.",
+  wrongCode_other: "That's not the code. {{count}} attempts left.",
+  codeExpired: 'That code expired or was already used. Ask for a new one.',
+  locked: 'Too many attempts. For your security, wait to ask for another code.',
+  verifyFailed: "Couldn't verify the code.",
+  resend: 'Resend code',
+  resendIn: 'Resend code in {{time}}',
+  resent: 'We sent you a new code',
+  spamHint: 'Nothing yet? Look in your spam folder.',
+};
 
 export default { es, en };
