@@ -1,5 +1,6 @@
 import type {
   ForeignCurrency,
+  PaymentRequest,
   Price,
   RateKey,
   RateType,
@@ -45,7 +46,8 @@ export type StackRoutes = {
   NewRequest: { prefill: RequestPrefill } | undefined;
   EditRequest: { requestId: string };
   RequestDetail: { requestId: string };
-  PaymentProfile: undefined;
+  /** Sends `requestsToSend` once saved; an empty list shares only the details. */
+  PaymentProfile: { requestsToSend: PaymentRequest[] } | undefined;
   Alerts: { shouldRequestPermission: boolean } | undefined;
   Profile: undefined;
   DeleteAccount: undefined;

@@ -73,7 +73,7 @@ export default function ConversionCard({
         accessory={isToBs ? currencyPicker : bsLabel}
         onChangeText={onAmountChange}
       />
-      <View style={tw`flex-row items-center gap-2`}>
+      <View style={tw`my-1 flex-row items-center gap-2`}>
         <View style={tw`h-px flex-1 bg-line`} />
         <RoundButton
           variant="accent"

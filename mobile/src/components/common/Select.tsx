@@ -36,6 +36,9 @@ export default function Select<Value extends string>({
   const isCovered = useContext(CoverContext);
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find(option => option.value === value);
+  const selectionText = [selectedOption?.label, selectedOption?.detail]
+    .join(' ')
+    .trim();
 
   function handleOpen(): void {
     Keyboard.dismiss();

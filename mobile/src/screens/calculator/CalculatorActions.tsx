@@ -67,12 +67,12 @@ function createRequestPrefill(
   if (rateType === 'CUSTOM') {
     return null;
   }
-  return source.currency === 'VES'
-    ? {
-        amount: result.amount,
-        currency,
-        rateType,
-        sourceAmountBs: source.amount,
-      }
-    : { amount: source.amount, currency, rateType };
+  const [foreignMoney, bsMoney] =
+    source.currency === 'VES' ? [result, source] : [source, result];
+  return {
+    amount: foreignMoney.amount,
+    currency,
+    rateType,
+    sourceAmountBs: bsMoney.amount,
+  };
 }
