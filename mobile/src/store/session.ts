@@ -3,7 +3,8 @@ import {
   signInToFirebase,
   signOutOfFirebase,
 } from '../api/authentication';
-import { deletePushToken } from '../api/deletePushToken';
+import { deletePushToken } from '../api/notifications';
+import { createUserConnection } from '../api/userConnection';
 import type { KeyValueStorage, Services } from '../services/services';
 import { createObservable, type Observable } from './observable';
 import { OUTBOX_FORMAT } from './outbox/outboxEntries';
@@ -40,6 +41,9 @@ type SessionSettings = Omit<UserDataSettings, 'userId' | 'onAccessDenied'> & {
   services: Pick<Services, 'push'>;
 };
 
+// Short, because the next sign-in waits for the sign-out to finish.
+const UNREGISTER_TIMEOUT_MS = 3_000;
+
 export function createSession(settings: SessionSettings): Session {
   const { firebase, storage, push } = settings.services;
   const state = createObservable<SessionState>({ status: 'loading' });
@@ -72,13 +76,16 @@ export function createSession(settings: SessionSettings): Session {
       await writeUserId(storage, null).catch(logFailure);
       // After a revocation or a deletion the server has removed the token.
       if (signOutReason === null) {
-        await push
-          .getToken()
-          .then(token => deletePushToken(firebase, userId, token))
-          .catch(() => {});
+        await unregisterDevice(userId).catch(() => {});
       }
     }
     await signOutOfFirebase(firebase).catch(logFailure);
+  }
+
+  async function unregisterDevice(userId: string): Promise<void> {
+    const timeoutMs = UNREGISTER_TIMEOUT_MS;
+    const connection = createUserConnection({ firebase, userId, timeoutMs });
+    await deletePushToken(connection, await push.getToken());
   }
 
   async function endSessionIfRevoked(): Promise<void> {
