@@ -4,7 +4,7 @@ import {
   createAdminClient,
   type AdminClient,
 } from '../../dev/stack/createAdminClient';
-import { getLoopbackUrl, PORTS } from '../../dev/settings';
+import { clearProject } from '../../dev/stack/clearProject';
 
 /**
  * Call once at the top of a test file. Returns firebase-admin on a project of
@@ -13,34 +13,9 @@ import { getLoopbackUrl, PORTS } from '../../dev/settings';
 export function setUpAdminClient(): AdminClient & { projectId: string } {
   const projectId = `demo-test-${randomUUID().slice(0, 8)}`;
   const client = createAdminClient(projectId);
-  const projectPath = `emulator/v1/projects/${projectId}`;
 
-  afterEach(() =>
-    Promise.all([
-      deleteResource(
-        PORTS.firestore,
-        `${projectPath}/databases/(default)/documents`,
-      ),
-      deleteResource(PORTS.auth, `${projectPath}/accounts`),
-    ]),
-  );
+  afterEach(() => clearProject(projectId));
   afterAll(() => deleteApp(client.app));
 
   return { ...client, projectId };
-}
-
-async function deleteResource(
-  port: number,
-  resourcePath: string,
-): Promise<void> {
-  const response = await fetch(`${getLoopbackUrl(port)}/${resourcePath}`, {
-    method: 'DELETE',
-    headers: { Authorization: 'Bearer owner' },
-  });
-  const body = await response.text();
-  if (!response.ok) {
-    throw new Error(
-      `DELETE ${resourcePath} returned ${response.status}: ${body}`,
-    );
-  }
 }
