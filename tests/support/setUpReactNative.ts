@@ -1,5 +1,6 @@
 import MockNativeMethods from '@react-native/jest-preset/jest/MockNativeMethods';
 import { configure } from '@testing-library/react-native';
+import { setLogLevel } from 'firebase/firestore/lite';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -7,6 +8,9 @@ jest.mock(
 );
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// Firestore logs each failed request, also those that the end of a test cuts off.
+setLogLevel('silent');
 
 // A dropdown opens only after its position is measured.
 MockNativeMethods.measureInWindow.mockImplementation(callback =>
