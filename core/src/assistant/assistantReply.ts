@@ -1,6 +1,6 @@
-import type { ForeignCurrency } from '../money/currency';
+import type { Conversion, ConversionInput } from '../calculator/conversion';
 import type { RateGap } from '../rates/currentRates';
-import type { Rate, RateType } from '../rates/rateTypes';
+import type { Rate, RateChoice } from '../rates/rateTypes';
 import type { Price } from '../requests/createRequest';
 import type { RequestDetails } from '../requests/paymentRequest';
 import type {
@@ -13,17 +13,15 @@ export const DAILY_MESSAGE_LIMIT = 30;
 
 export type RatesReply = { type: 'rates'; rates: Rate[]; gap: RateGap | null };
 
-export type ConversionReply = {
-  type: 'conversion';
-  amount: number;
-  direction: 'toBs' | 'fromBs';
-  currency: ForeignCurrency;
-  rateType: RateType | 'CUSTOM';
-  rateValue: number;
-  /** Null for a custom rate. */
-  rate: Rate | null;
-  result: number;
+export type ConversionRate = {
+  rateType: RateChoice;
+  rateUsed: number;
+  rateValueDate: string;
+  isStale: boolean;
 };
+
+export type ConversionReply = ConversionInput &
+  ConversionRate & { type: 'conversion'; conversion: Conversion };
 
 export type DraftReply = {
   type: 'draft';

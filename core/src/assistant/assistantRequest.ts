@@ -31,7 +31,7 @@ export const assistantRequestSchema = Joi.object<AssistantRequest>({
     )
     .max(MAX_HISTORY_LENGTH)
     .required(),
-}).required();
+});
 
 export function parseMessageText(text: string): ParseResult<string> {
   const messageText = normalizeText(text);

@@ -1,11 +1,12 @@
+import { convertAmount, type ConversionInput } from '../calculator/conversion';
 import { parseAmount, parseCustomRate } from '../input/parseNumber';
 import { parseOptionalPhone } from '../input/phone';
 import { parseClientLabel, parseConcept } from '../input/text';
-import { convertFromBs, convertToBs } from '../money/arithmetic';
 import type { ForeignCurrency } from '../money/currency';
 import { getRateGap } from '../rates/currentRates';
 import { getPairedRateType, getRateKey } from '../rates/ratePairing';
 import type { CurrentRates, Rate, RateType } from '../rates/rateTypes';
+import { getCaracasDay } from '../time/caracasTime';
 import type {
   AssistantAction,
   ConvertAction,
@@ -16,14 +17,11 @@ import {
   createInvalidReply,
   createSentenceReply,
   type AssistantReply,
-  type ConversionReply,
+  type ConversionRate,
   type TextReply,
 } from './assistantReply';
 
-export type ActionContext = { rates: CurrentRates; defaultRate: RateType };
-
-type RateSelection = { rateType: RateType; rate: Rate; rateValue: number };
-type ConversionRate = Pick<ConversionReply, 'rateType' | 'rate' | 'rateValue'>;
+type ActionContext = { rates: CurrentRates; defaultRate: RateType; now: Date };
 
 /** Validates `action` with the forms' parsers and computes from `context.rates`. */
 export function resolveAction(
@@ -87,15 +85,13 @@ function resolveConversion(
   if ('type' in selection) {
     return selection;
   }
-  const convertAmount = isFromBs ? convertFromBs : convertToBs;
-  return {
-    type: 'conversion',
+  const input: ConversionInput = {
     amount: amount.value,
     direction: isFromBs ? 'fromBs' : 'toBs',
     currency,
-    ...selection,
-    result: convertAmount(amount.value, selection.rateValue),
   };
+  const conversion = convertAmount(input, selection.rateUsed);
+  return { type: 'conversion', ...input, ...selection, conversion };
 }
 
 function resolveDraft(
@@ -156,14 +152,27 @@ function selectConversionRate(
   context: ActionContext,
 ): ConversionRate | TextReply {
   if (rateType !== 'CUSTOM') {
-    return selectStoredRate(rateType, currency, context);
+    const selection = selectStoredRate(rateType, currency, context);
+    return 'type' in selection
+      ? selection
+      : {
+          rateType: selection.rateType,
+          rateUsed: selection.rate.value,
+          rateValueDate: selection.rate.valueDate,
+          isStale: selection.rate.isStale,
+        };
   }
   if (customRate === null) {
     return createSentenceReply('missing_custom_rate');
   }
   const rateValue = parseCustomRate(customRate);
   return rateValue.ok
-    ? { rateType, rate: null, rateValue: rateValue.value }
+    ? {
+        rateType,
+        rateUsed: rateValue.value,
+        rateValueDate: getCaracasDay(context.now),
+        isStale: false,
+      }
     : createInvalidReply(rateValue.errorCode);
 }
 
@@ -171,7 +180,7 @@ function selectStoredRate(
   statedRateType: RateType | null,
   currency: ForeignCurrency,
   { rates, defaultRate }: ActionContext,
-): RateSelection | TextReply {
+): { rateType: RateType; rate: Rate } | TextReply {
   const rateType = statedRateType ?? getPairedRateType(currency, defaultRate);
   const rateKey = getRateKey(currency, rateType);
   if (rateKey === null) {
@@ -180,5 +189,5 @@ function selectStoredRate(
   const rate = rates[rateKey];
   return rate === null
     ? createSentenceReply('rates_unavailable')
-    : { rateType, rate, rateValue: rate.value };
+    : { rateType, rate };
 }

@@ -11,8 +11,8 @@ import {
   type User,
 } from '@morocota/core';
 import type { Firestore } from 'firebase-admin/firestore';
-import { HttpsError } from 'firebase-functions/https';
 import { warn } from 'firebase-functions/logger';
+import { parseCallableData } from '../parseCallableData';
 import type { ServerDependencies } from '../serverDependencies';
 import { consumeMessageQuota } from './consumeMessageQuota';
 import { requestGeminiAction } from './requestGeminiAction';
@@ -28,10 +28,7 @@ export async function replyToMessage(
   data: unknown,
 ): Promise<AssistantResponse> {
   const { firestore, getNow } = dependencies;
-  const { error, value: request } = assistantRequestSchema.validate(data);
-  if (error) {
-    throw new HttpsError('invalid-argument', error.message);
-  }
+  const request = parseCallableData(assistantRequestSchema, data);
 
   const remainingMessageCount = await consumeMessageQuota(
     firestore,
@@ -47,11 +44,13 @@ export async function replyToMessage(
     extractAction(dependencies, request),
     readSnapshots(firestore),
   ]);
+  const now = getNow();
   const reply =
     action === null
       ? createSentenceReply('model_failure')
       : resolveAction(action, {
-          rates: getCurrentRates(snapshots, getNow()),
+          rates: getCurrentRates(snapshots, now),
+          now,
           defaultRate: user.defaultRate,
         });
   return { reply, action, remainingMessageCount };

@@ -22,7 +22,8 @@ export async function requestGeminiAction(
 ): Promise<AssistantAction> {
   const client = new GoogleGenAI({
     apiKey,
-    httpOptions: { baseUrl: baseUrl ?? undefined, timeout: timeoutMs },
+    // Without `fetch`, the SDK reads an undici global that Jest's sandbox lacks.
+    httpOptions: { baseUrl: baseUrl ?? undefined, timeout: timeoutMs, fetch },
   });
   const response = await client.models.generateContent({
     model,
