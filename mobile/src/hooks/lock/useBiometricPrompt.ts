@@ -32,7 +32,7 @@ export function useBiometricPrompt(): ShowPrompt {
     pendingPromptRef.current = prompt;
     const result = await biometrics[operation]({
       title,
-      cancel: t('lock.cancel'),
+      cancel: t('common.dismiss'),
     });
     if (pendingPromptRef.current !== prompt) {
       return 'cancelled';

@@ -6,7 +6,6 @@ const es = {
     biometrics: 'Usa tu huella, tu rostro o el código de tu teléfono.',
   },
   unlock: 'Desbloquear',
-  cancel: 'Cancelar',
   prompt: {
     unlock: 'Desbloquear Morocota',
     enable: 'Activar el bloqueo',
@@ -49,7 +48,6 @@ const en: typeof es = {
     biometrics: 'Use your fingerprint, face or passcode.',
   },
   unlock: 'Unlock',
-  cancel: 'Cancel',
   prompt: {
     unlock: 'Unlock Morocota',
     enable: 'Turn on the lock',

@@ -1,6 +1,6 @@
 import { NativeModules, Platform } from 'react-native';
 
-const PROMPT = { title: 'Desbloquear Morocota', cancel: 'Cancelar' };
+const PROMPT = { title: 'Desbloquear Morocota', cancel: 'Volver' };
 
 // The library's JavaScript runs unchanged; only its native module is replaced.
 const keychain = {
