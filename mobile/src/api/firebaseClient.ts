@@ -1,6 +1,10 @@
 import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
-import { getFirestore, type Firestore } from 'firebase/firestore/lite';
+import {
+  getFirestore,
+  setLogLevel,
+  type Firestore,
+} from 'firebase/firestore/lite';
 import { getFunctions, type Functions } from 'firebase/functions';
 
 export type FirebaseClient = {
@@ -23,6 +27,9 @@ export function createFirebaseClient({
   authPersistence,
   appName,
 }: FirebaseClientSettings): FirebaseClient {
+  // Firestore would write each failed request, with client names and phones,
+  // to the device log.
+  setLogLevel('silent');
   const app = initializeApp(options, { name: appName ?? 'morocota' });
   return {
     auth: initializeAuth(app, { persistence: authPersistence }),
