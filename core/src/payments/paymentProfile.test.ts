@@ -1,18 +1,19 @@
 import { PAYMENT_DETAILS } from '../../../tests/fixtures/requestFixtures';
 import {
   createPaymentDetails,
-  createPaymentProfileSchema,
+  paymentProfileFormSchema,
   formatBankAppText,
 } from './paymentProfile';
 
 const input = {
   bank: '0134',
+  idType: 'V',
   nationalId: '12.345.678',
   phone: '0412-555-0100',
 };
 
 test('the form output becomes plain payment details', () => {
-  const { value } = createPaymentProfileSchema('V').validate(input);
+  const { value } = paymentProfileFormSchema.validate(input);
   expect(createPaymentDetails(value)).toEqual(PAYMENT_DETAILS);
 });
 
@@ -22,8 +23,9 @@ test.each([
   ['J', {}, 'rif_length'],
   ['J', { nationalId: '07013380-4' }, 'rif_check_digit'],
 ])('type %s with %j is %s', (idType, change, errorCode) => {
-  const { error } = createPaymentProfileSchema(idType).validate({
+  const { error } = paymentProfileFormSchema.validate({
     ...input,
+    idType,
     ...change,
   });
   expect(error.message).toBe(errorCode);

@@ -1,6 +1,7 @@
 import Joi from 'joi';
 import { createParsedField } from '../input/createParsedField';
 import {
+  ID_TYPES,
   parseNationalId,
   type IdType,
   type NationalId,
@@ -23,22 +24,35 @@ export type PaymentDetails = NationalId & {
 /** `paymentProfiles/{userId}` */
 export type PaymentProfile = PaymentDetails & { userId: string };
 
+export type PaymentProfileFormInput = {
+  /** A bank code. */
+  bank: string;
+  idType: IdType;
+  nationalId: string;
+  phone: string;
+};
+
 export type PaymentProfileFormOutput = {
   bank: Bank;
   nationalId: NationalId;
   phone: string;
 };
 
-/** Every input field is text; `bank` is a bank code. */
-export function createPaymentProfileSchema(
-  idType: IdType,
-): Joi.ObjectSchema<PaymentProfileFormOutput> {
-  return Joi.object({
-    bank: createParsedField(parseBankCode),
-    nationalId: createParsedField(text => parseNationalId(text, idType)),
-    phone: createParsedField(parsePhone),
-  });
-}
+export const paymentProfileFormSchema = Joi.object<
+  PaymentProfileFormOutput,
+  false,
+  PaymentProfileFormInput
+>({
+  bank: createParsedField(parseBankCode),
+  idType: Joi.valid(...ID_TYPES).required(),
+  nationalId: Joi.when('idType', {
+    switch: ID_TYPES.map(idType => ({
+      is: idType,
+      then: createParsedField(text => parseNationalId(text, idType)),
+    })),
+  }),
+  phone: createParsedField(parsePhone),
+});
 
 export function createPaymentDetails(
   output: PaymentProfileFormOutput,

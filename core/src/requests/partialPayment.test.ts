@@ -4,7 +4,7 @@ import {
 } from '../../../tests/fixtures/requestFixtures';
 import {
   coversBalance,
-  createPaymentSchema,
+  createPaymentFormSchema,
   parsePaymentBs,
 } from './partialPayment';
 
@@ -42,9 +42,17 @@ test.each([
   expect(coversBalance(request, amountBs)).toBe(expected);
 });
 
+test('the form converts an amount typed in the request’s currency', () => {
+  const input = { currency: 'USD', amountBs: '5', reference: '' };
+  expect(createPaymentFormSchema(request).validate(input).value.amountBs).toBe(
+    4753.85,
+  );
+});
+
 describe('the bank reference', () => {
   const validateReference = reference =>
-    createPaymentSchema(request, 'VES').validate({
+    createPaymentFormSchema(request).validate({
+      currency: 'VES',
       amountBs: '100',
       reference,
     });

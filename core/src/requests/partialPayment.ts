@@ -13,7 +13,14 @@ import { getBalance } from './balance';
 import type { PartialPayment, PaymentRequest } from './paymentRequest';
 
 export const MAX_PAYMENT_COUNT = 20;
-export const MAX_REFERENCE_LENGTH = 30;
+const MAX_REFERENCE_LENGTH = 30;
+
+/** `amountBs` is typed in `currency`; the schema converts it. */
+export type PaymentFormInput = {
+  currency: Currency;
+  amountBs: string;
+  reference: string;
+};
 
 export type PaymentEntry = Pick<PartialPayment, 'amountBs' | 'reference'>;
 
@@ -41,15 +48,18 @@ export function parsePaymentBs(
     : acceptValue(amountBs);
 }
 
-/** Both input fields are text; `amountBs` is typed in `currency`. */
-export function createPaymentSchema(
+export function createPaymentFormSchema(
   request: PaymentRequest,
-  currency: Currency,
 ): Joi.ObjectSchema<PaymentEntry> {
+  const createAmountField = (currency: Currency): Joi.AnySchema<number> =>
+    createParsedField(text => parsePaymentBs(text, currency, request));
   return Joi.object({
-    amountBs: createParsedField(text =>
-      parsePaymentBs(text, currency, request),
-    ),
+    currency: Joi.valid('VES', request.currency).required(),
+    amountBs: Joi.when('currency', {
+      is: 'VES',
+      then: createAmountField('VES'),
+      otherwise: createAmountField(request.currency),
+    }),
     reference: createParsedField(parseReference),
   });
 }

@@ -1,4 +1,4 @@
-import { requestFormSchema } from './requestSchema';
+import { getChangedDetails, requestFormSchema } from './requestSchema';
 
 const input = {
   amount: '$1.500',
@@ -43,4 +43,15 @@ test.each([
 ])('%s "%s" is %s', (field, text, errorCode) => {
   const { error } = requestFormSchema.validate({ ...input, [field]: text });
   expect(error.details).toMatchObject([{ path: [field], message: errorCode }]);
+});
+
+test('getChangedDetails omits unchanged fields', () => {
+  const before = {
+    clientLabel: 'Ana',
+    clientPhone: '04141234567',
+    concept: '',
+  };
+  expect(getChangedDetails(before, { ...before, clientPhone: null })).toEqual({
+    clientPhone: null,
+  });
 });

@@ -21,3 +21,17 @@ export const requestFormSchema = Joi.object<RequestFormOutput>({
   clientPhone: createParsedField(parseOptionalPhone),
   concept: createParsedField(parseConcept),
 });
+
+const DETAIL_FIELDS = ['clientLabel', 'clientPhone', 'concept'] as const;
+
+export function getChangedDetails(
+  before: RequestDetails,
+  after: RequestDetails,
+): Partial<RequestDetails> {
+  return Object.fromEntries(
+    DETAIL_FIELDS.filter(field => before[field] !== after[field]).map(field => [
+      field,
+      after[field],
+    ]),
+  );
+}

@@ -35,11 +35,12 @@ export function useRequestEdits(): RequestEdits {
       submitMutation(buildEditMutation(requestId, details, quote)),
     requoteRequest: (requestId, quote) =>
       submitMutation(buildRequoteMutation(requestId, quote)),
-    addPayment: (request, entry) =>
+    addPayment: (request, { amountBs, reference }) =>
       submitMutation(
         buildAddPaymentMutation(request, {
-          ...entry,
           id: createId(),
+          amountBs,
+          reference,
           rateUsed: request.rateUsed,
           paidAt: clock.getNow().toISOString(),
         }),

@@ -17,6 +17,7 @@ const es = {
   markPaid: 'Marcar pagado',
   markedPaid: 'Cobro marcado como pagado',
   reopen: 'Reabrir',
+  done: 'Listo',
   reopened: 'Cobro reabierto',
   deleteTitle: '¿Eliminar este cobro?',
   deleteMessage:
@@ -45,6 +46,7 @@ const en: typeof es = {
   markPaid: 'Mark paid',
   markedPaid: 'Request marked paid',
   reopen: 'Reopen',
+  done: 'Done',
   reopened: 'Request reopened',
   deleteTitle: 'Delete this request?',
   deleteMessage:

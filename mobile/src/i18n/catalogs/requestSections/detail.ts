@@ -1,6 +1,7 @@
 const es = {
   title: 'Cobro',
   edit: 'Editar',
+  delete: 'Eliminar cobro',
   concept: 'Concepto',
   phone: 'Teléfono',
   total: 'Total',
@@ -43,7 +44,6 @@ const es = {
     reference: 'Referencia bancaria (opcional)',
     referenceValue: 'Ref. {{reference}}',
     currentBalance: 'Saldo',
-    equivalent: 'Equivale a',
     nextBalance: 'Quedaría',
     settles: 'Con este abono el cobro queda pagado.',
     credited: 'Cuenta como {{amountBs}}',
@@ -55,6 +55,7 @@ const es = {
   reminder: {
     action: 'Recordar sus {{requestCount}} cobros',
     title: 'Recordatorio',
+    send: 'Recordar',
     requote: 'Recotizar los anteriores a la tasa de hoy',
   },
 };
@@ -62,6 +63,7 @@ const es = {
 const en: typeof es = {
   title: 'Request',
   edit: 'Edit',
+  delete: 'Delete request',
   concept: 'Concept',
   phone: 'Phone',
   total: 'Total',
@@ -104,7 +106,6 @@ const en: typeof es = {
     reference: 'Bank reference (optional)',
     referenceValue: 'Ref. {{reference}}',
     currentBalance: 'Balance',
-    equivalent: 'Equals',
     nextBalance: 'Would leave',
     settles: 'This payment marks the request paid.',
     credited: 'Counts as {{amountBs}}',
@@ -116,6 +117,7 @@ const en: typeof es = {
   reminder: {
     action: 'Remind of {{requestCount}} requests',
     title: 'Reminder',
+    send: 'Remind',
     requote: "Requote older ones at today's rate",
   },
 };

@@ -21,6 +21,7 @@ const es = {
     paymentProfile: 'No se guardó tu pago móvil',
   },
   discard: 'Descartar',
+  confirmDiscard: 'Sí, descartar',
   discardTitle: '¿Descartar este cambio?',
   discardMessage: 'Solo existe en este teléfono y no podrás recuperarlo.',
 };
@@ -47,6 +48,7 @@ const en: typeof es = {
     paymentProfile: "Your Pago Móvil details weren't saved",
   },
   discard: 'Discard',
+  confirmDiscard: 'Yes, discard',
   discardTitle: 'Discard this change?',
   discardMessage: "It exists only on this phone and can't be recovered.",
 };

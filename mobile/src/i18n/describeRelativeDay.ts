@@ -1,0 +1,31 @@
+import {
+  countDaysBetween,
+  formatDay,
+  getCaracasDay,
+  type Language,
+} from '@morocota/core';
+import type { TFunction } from 'i18next';
+
+const MAX_RELATIVE_DAY_COUNT = 6;
+
+/** `hoy`, `ayer`, `hace 3 días`, `4 ene` or `20 dic 2026`. `today` is a Caracas day. */
+export function describeRelativeDay(
+  instant: string,
+  today: string,
+  language: Language,
+  t: TFunction,
+): string {
+  const day = getCaracasDay(instant);
+  const dayCount = countDaysBetween(day, today);
+  if (dayCount <= 0) {
+    return t('requests.today');
+  }
+  if (dayCount === 1) {
+    return t('requests.yesterday');
+  }
+  if (dayCount <= MAX_RELATIVE_DAY_COUNT) {
+    return t('requests.daysAgo', { dayCount });
+  }
+  const isSameYear = day.slice(0, 4) === today.slice(0, 4);
+  return formatDay(day, isSameYear ? 'short' : 'full', language);
+}

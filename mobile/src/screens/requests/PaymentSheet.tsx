@@ -1,0 +1,149 @@
+import {
+  coversBalance,
+  createPaymentFormSchema,
+  formatBs,
+  formatMoney,
+  getBalance,
+  parsePaymentBs,
+  subtractMoney,
+  type PaymentEntry,
+  type PaymentFormInput,
+  type PaymentRequest,
+} from '@morocota/core';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import AmountField from '../../components/common/AmountField';
+import BottomSheet from '../../components/common/BottomSheet';
+import Button from '../../components/common/Button';
+import ButtonRow from '../../components/common/ButtonRow';
+import CurrencyPicker from '../../components/common/CurrencyPicker';
+import StyledText from '../../components/common/StyledText';
+import TextField from '../../components/common/TextField';
+import { useToast } from '../../components/common/toastContext';
+import { hasVisibleError } from '../../components/forms/errorVisibility';
+import LeaveFormSheet from '../../components/forms/LeaveFormSheet';
+import SaveErrorBanner from '../../components/forms/SaveErrorBanner';
+import { useFormField } from '../../components/forms/useFormField';
+import FigureTile from '../../components/requests/FigureTile';
+import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
+import { useSubmission } from '../../hooks/forms/useSubmission';
+import { useRequestEdits } from '../../hooks/requests/useRequestEdits';
+import { tw } from '../../theme';
+
+type Props = { request: PaymentRequest; onClose: () => void };
+
+export default function PaymentSheet({ request: liveRequest, onClose }: Props) {
+  const { t } = useTranslation();
+  // `liveRequest` already includes the payment while the write awaits the server.
+  const [request] = useState(liveRequest);
+  const form = useSchemaForm<PaymentFormInput, PaymentEntry>(
+    createPaymentFormSchema(request),
+    { currency: 'VES', amountBs: '', reference: '' },
+  );
+  const { control } = form;
+  const amountField = useFormField(control, 'amountBs');
+  const referenceField = useFormField(control, 'reference');
+  const { field: currencyField } = useController({
+    control,
+    name: 'currency',
+    rules: { deps: 'amountBs' },
+  });
+  const submission = useSubmission<'save'>();
+  const { addPayment } = useRequestEdits();
+  const showToast = useToast();
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+
+  const currency = currencyField.value;
+  const balance = getBalance(request);
+  const payment = parsePaymentBs(amountField.value, currency, request);
+  const paymentBs = payment.ok ? payment.value : 0;
+  const hasInput = amountField.value !== '' || referenceField.value !== '';
+
+  async function savePayment(entry: PaymentEntry): Promise<void> {
+    const result = await addPayment(request, entry);
+    if (!result.ok) {
+      submission.setErrorMessage(result.errorMessage);
+      return;
+    }
+    onClose();
+    showToast({
+      message: coversBalance(request, entry.amountBs)
+        ? t('requests.markedPaid')
+        : t('requests.detail.payment.added'),
+    });
+  }
+
+  return (
+    <BottomSheet
+      isVisible
+      title={t('requests.detail.payment.add')}
+      onClose={hasInput ? () => setIsConfirmingClose(true) : onClose}
+      footer={
+        <>
+          <SaveErrorBanner message={submission.errorMessage} />
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              label={t('common.dismiss')}
+              onPress={onClose}
+            />
+            <Button
+              label={t('requests.detail.payment.save')}
+              isDisabled={hasVisibleError(form.formState)}
+              isBusy={submission.activeName !== null}
+              onPress={() =>
+                submission.runAction('save', form.handleSubmit(savePayment))
+              }
+            />
+          </ButtonRow>
+        </>
+      }
+    >
+      <AmountField
+        {...amountField}
+        autoFocus
+        label={t('requests.detail.payment.amount')}
+        currency={currency}
+        accessory={
+          <CurrencyPicker
+            currencies={['VES', request.currency]}
+            value={currency}
+            onChange={currencyField.onChange}
+          />
+        }
+      />
+      <View style={tw`flex-row gap-2`}>
+        <FigureTile
+          label={t('requests.detail.payment.currentBalance')}
+          value={formatBs(balance.amountBs)}
+          caption={formatMoney(balance.amount, request.currency)}
+        />
+        <FigureTile
+          label={t('requests.detail.payment.nextBalance')}
+          value={formatBs(subtractMoney(balance.amountBs, paymentBs))}
+          caption={payment.ok ? `- ${formatBs(paymentBs)}` : undefined}
+          color="accent"
+        />
+      </View>
+      {coversBalance(request, paymentBs) && (
+        <StyledText color="increase" aria-live="polite">
+          {t('requests.detail.payment.settles')}
+        </StyledText>
+      )}
+      <TextField
+        {...referenceField}
+        label={t('requests.detail.payment.reference')}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+      <LeaveFormSheet
+        isVisible={isConfirmingClose}
+        onLeave={onClose}
+        onClose={() => setIsConfirmingClose(false)}
+      />
+    </BottomSheet>
+  );
+}
