@@ -19,8 +19,8 @@ export function generateRateHistory(now: Date): ClosesBySource {
   const closes = createEmptyCloses();
   for (let dayOffset = 0; dayOffset < DAY_COUNT; dayOffset++) {
     const trend = Math.exp(
-      -MEAN_DAILY_DEVALUATION * dayOffset +
-        getOscillation(dayOffset, 0.04, 61) +
+      -MEAN_DAILY_DEVALUATION * dayOffset -
+        getOscillation(dayOffset, 0.04, 61) -
         getOscillation(dayOffset, 0.0016, 2.3),
     );
     const valueDate = addDays(lastValueDate, -dayOffset);

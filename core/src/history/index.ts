@@ -1,3 +1,4 @@
 export * from './closes';
 export * from './historyRange';
 export * from './rateSeries';
+export * from './ratesOverview';

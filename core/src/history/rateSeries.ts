@@ -3,14 +3,23 @@ import { getAverageValue } from '../rates/currentRates';
 import type {
   ClosesBySource,
   CurrentRates,
+  DailyCloses,
+  Rate,
   RateKey,
   RateSource,
 } from '../rates/rateTypes';
-import { countDaysBetween } from '../time/caracasTime';
+import { addDays, countDaysBetween } from '../time/caracasTime';
 
-export type RatePoint = { day: string; value: number };
+type DatedValue = { day: string; value: number };
+
+export type RatePoint = DatedValue & {
+  /** The preceding close, or null after a gap in the data. */
+  previousValue: number | null;
+};
 
 export type SeriesStatistics = {
+  firstPoint: RatePoint;
+  lastPoint: RatePoint;
   minValue: number;
   maxValue: number;
   /** Null for a series of one point. */
@@ -18,7 +27,7 @@ export type SeriesStatistics = {
 };
 
 /** Holidays put BCV value dates up to five days apart; more than this is missing data. */
-export const MAX_CLOSE_INTERVAL_DAYS = 7;
+const MAX_CLOSE_INTERVAL_DAYS = 7;
 
 /**
  * Returns the closes of `rateKey` from `startDay`, ascending. The series ends
@@ -30,19 +39,20 @@ export function getRateSeries(
   rates: CurrentRates,
   startDay: string,
 ): RatePoint[] {
-  const getSourceSeries = (source: RateSource): RatePoint[] => {
-    const rate = rates[source];
-    if (rate === null) {
-      return [];
-    }
-    return Object.entries({ ...closes[source], [rate.valueDate]: rate.value })
-      .filter(([day]) => day >= startDay && day <= rate.valueDate)
-      .map(([day, valueBs]) => ({ day, value: roundRate(valueBs) }))
-      .sort((first, second) => (first.day < second.day ? -1 : 1));
-  };
-  return rateKey === 'AVG'
-    ? getAverageSeries(getSourceSeries('BCV_USD'), getSourceSeries('P2P_USDT'))
-    : getSourceSeries(rateKey);
+  const lookbackDay = addDays(startDay, -MAX_CLOSE_INTERVAL_DAYS);
+  const listValues = (source: RateSource): DatedValue[] =>
+    listAppliedValues(closes[source], rates[source], lookbackDay);
+  const values =
+    rateKey === 'AVG'
+      ? listAverageValues(listValues('BCV_USD'), listValues('P2P_USDT'))
+      : listValues(rateKey);
+  return values
+    .map(({ day, value }, index) => {
+      const previous = values[index - 1];
+      const hasPrevious = previous && areConsecutiveCloses(previous.day, day);
+      return { day, value, previousValue: hasPrevious ? previous.value : null };
+    })
+    .filter(({ day }) => day >= startDay);
 }
 
 export function areConsecutiveCloses(
@@ -54,18 +64,11 @@ export function areConsecutiveCloses(
   );
 }
 
-/** Returns the change at `index` since the previous close, or null if that close is missing. */
-export function getDailyChangePct(
-  series: RatePoint[],
-  index: number,
-): number | null {
-  const point = series[index];
-  const previousPoint = series[index - 1];
-  return point &&
-    previousPoint &&
-    areConsecutiveCloses(previousPoint.day, point.day)
-    ? getPercentChange(previousPoint.value, point.value)
-    : null;
+export function getDailyChangePct({
+  value,
+  previousValue,
+}: RatePoint): number | null {
+  return previousValue === null ? null : getPercentChange(previousValue, value);
 }
 
 export function getSeriesStatistics(
@@ -78,6 +81,8 @@ export function getSeriesStatistics(
   }
   const values = series.map(({ value }) => value);
   return {
+    firstPoint,
+    lastPoint,
     minValue: Math.min(...values),
     maxValue: Math.max(...values),
     changePct:
@@ -87,17 +92,32 @@ export function getSeriesStatistics(
   };
 }
 
+function listAppliedValues(
+  closes: DailyCloses,
+  effectiveRate: Rate | null,
+  startDay: string,
+): DatedValue[] {
+  if (effectiveRate === null) {
+    return [];
+  }
+  const { valueDate, value } = effectiveRate;
+  return Object.entries({ ...closes, [valueDate]: value })
+    .filter(([day]) => day >= startDay && day <= valueDate)
+    .map(([day, valueBs]) => ({ day, value: roundRate(valueBs) }))
+    .sort((first, second) => (first.day < second.day ? -1 : 1));
+}
+
 /** Pairs each P2P close with the BCV rate that applied on its day. */
-function getAverageSeries(
-  bcvSeries: RatePoint[],
-  p2pSeries: RatePoint[],
-): RatePoint[] {
-  return p2pSeries.flatMap(({ day, value }) => {
-    const bcvPoint =
-      bcvSeries.find(point => point.day >= day) ??
-      bcvSeries[bcvSeries.length - 1];
-    return bcvPoint && areConsecutiveCloses(day, bcvPoint.day)
-      ? [{ day, value: getAverageValue(bcvPoint.value, value) }]
+function listAverageValues(
+  bcvValues: DatedValue[],
+  p2pValues: DatedValue[],
+): DatedValue[] {
+  return p2pValues.flatMap(({ day, value }) => {
+    const bcvValue =
+      bcvValues.find(candidate => candidate.day >= day) ??
+      bcvValues[bcvValues.length - 1];
+    return bcvValue && areConsecutiveCloses(day, bcvValue.day)
+      ? [{ day, value: getAverageValue(bcvValue.value, value) }]
       : [];
   });
 }

@@ -1,3 +1,87 @@
-export default function HistoryScreen() {
-  return null;
+import {
+  getSeriesStatistics,
+  RATE_KEYS,
+  type HistoryRange,
+} from '@morocota/core';
+import BellPlus from 'lucide-react-native/icons/bell-plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+import OfflineBanner from '../../components/common/OfflineBanner';
+import RoundButton from '../../components/common/RoundButton';
+import UnderlineTabs from '../../components/common/UnderlineTabs';
+import CloseRow from '../../components/history/CloseRow';
+import RangeSelector from '../../components/history/RangeSelector';
+import StatisticsRow from '../../components/history/StatisticsRow';
+import { useRateHistory } from '../../hooks/history/useRateHistory';
+import type { StackScreenProps } from '../../navigation/routes';
+import { tw } from '../../theme';
+import StackScreenLayout from '../StackScreenLayout';
+import HistoryChartSection from './HistoryChartSection';
+
+const INITIAL_ROW_COUNT = 6;
+/** In viewport heights. The default, 21, would mount most of a year's rows. */
+const RENDER_WINDOW_SIZE = 5;
+
+export default function HistoryScreen({
+  navigation,
+  route,
+}: StackScreenProps<'History'>) {
+  const { t } = useTranslation();
+  const { rateKey } = route.params;
+  const [range, setRange] = useState<HistoryRange>('30D');
+  const history = useRateHistory(rateKey, range);
+  const statistics = getSeriesStatistics(history.series);
+
+  const header = (
+    <View style={tw`gap-3 pb-1`}>
+      {history.isOffline && statistics && (
+        <OfflineBanner message={t('history.offlineMessage')} />
+      )}
+      <HistoryChartSection
+        rateKey={rateKey}
+        range={range}
+        history={history}
+        statistics={statistics}
+      />
+      <RangeSelector value={range} onChange={setRange} />
+      {statistics && <StatisticsRow statistics={statistics} />}
+    </View>
+  );
+
+  return (
+    <StackScreenLayout
+      title={t('history.title')}
+      isScrollable={false}
+      actions={
+        <RoundButton
+          icon={BellPlus}
+          label={t('history.createAlert')}
+          onPress={() => navigation.navigate('Alerts')}
+        />
+      }
+    >
+      <View style={tw`px-4`}>
+        <UnderlineTabs
+          tabs={RATE_KEYS.map(value => ({
+            value,
+            label: t(`common.rateName.${value}`),
+          }))}
+          value={rateKey}
+          onChange={value => navigation.setParams({ rateKey: value })}
+        />
+      </View>
+      <FlatList
+        data={[...history.series].reverse()}
+        keyExtractor={point => point.day}
+        renderItem={({ item }) => (
+          <CloseRow point={item} today={history.today} />
+        )}
+        ListHeaderComponent={header}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={RENDER_WINDOW_SIZE}
+        contentContainerStyle={tw`px-4 pb-4 pt-2`}
+      />
+    </StackScreenLayout>
+  );
 }

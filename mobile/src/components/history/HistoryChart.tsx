@@ -1,0 +1,84 @@
+import {
+  capitalizeText,
+  formatDay,
+  formatDecimal,
+  getDailyChangePct,
+  getHistoryYear,
+  type RatePoint,
+} from '@morocota/core';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useLanguage } from '../../i18n/useLanguage';
+import { tw } from '../../theme';
+import AmountText from '../common/AmountText';
+import Badge from '../common/Badge';
+import StyledText from '../common/StyledText';
+import ChangeBadge from '../rates/ChangeBadge';
+import ChartAxes from './ChartAxes';
+import { findNearestPoint, getChartGeometry } from './chartGeometry';
+import ScrubArea from './ScrubArea';
+import SeriesPlot from './SeriesPlot';
+
+type Props = {
+  /** Not empty. */
+  series: RatePoint[];
+  today: string;
+  isStale: boolean;
+  /** Replaces the plot for screen readers. */
+  summary: string;
+};
+
+/** The chart under a headline, which shows the scrubbed day or else the last one. */
+export default function HistoryChart({
+  series,
+  today,
+  isStale,
+  summary,
+}: Props) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const geometry = useMemo(() => getChartGeometry(series), [series]);
+  const [cursorX, setCursorX] = useState<number | null>(null);
+  const point = findNearestPoint(geometry.points, cursorX ?? 1);
+  const day = capitalizeText(formatDay(point.day, 'long', language));
+  const year = getHistoryYear(point.day);
+
+  // Snapping to a point skips the renders between two points.
+  function handleScrub(x: number | null): void {
+    setCursorX(x === null ? null : findNearestPoint(geometry.points, x).x);
+  }
+
+  return (
+    <View style={tw`gap-2`}>
+      <View>
+        <View style={tw`flex-row items-center gap-2`}>
+          <AmountText
+            text={formatDecimal(point.value)}
+            unit="Bs"
+            style={tw`flex-1`}
+          />
+          {isStale && <Badge tone="warning" text={t('common.stale')} />}
+        </View>
+        <View style={tw`min-h-6 flex-row flex-wrap items-center gap-x-2`}>
+          <StyledText color="secondary" style={tw`text-[13px]`}>
+            {year === getHistoryYear(today)
+              ? day
+              : t('history.dayWithYear', { day, year })}
+          </StyledText>
+          <ChangeBadge changePct={getDailyChangePct(point)} />
+        </View>
+      </View>
+      <View accessible role="img" aria-label={summary}>
+        <ChartAxes geometry={geometry}>
+          <ScrubArea
+            cursorPoint={cursorX === null ? null : point}
+            onScrub={handleScrub}
+          >
+            <SeriesPlot points={geometry.points} color="accent" />
+          </ScrubArea>
+        </ChartAxes>
+      </View>
+    </View>
+  );
+}
