@@ -69,7 +69,7 @@ export default function OptionList<Value extends string>({
       iconStyle={tw`hidden`}
       containerStyle={[
         tw`overflow-hidden rounded-lg border border-field bg-raised`,
-        search && [tw`mb-auto max-h-96 max-w-11/12`, { marginTop: insets.top }],
+        search && [tw`mb-auto max-h-96`, { marginTop: insets.top }],
       ]}
       flatListProps={{
         role: 'radiogroup',
