@@ -79,10 +79,11 @@ const EVENTS = {
   refreshInBackground(phone: Phone) {
     phone.refresh().catch(() => {});
   },
-  async loseAcknowledgement(phone: Phone) {
+  async loseAcknowledgementAndRefresh(phone: Phone) {
     const restoreNetwork = phone.network.intercept(':commit', 'dropResponse');
     phone.network.setIsOnline(true);
     await phone.outbox.drain();
+    await phone.refresh().catch(() => {});
     restoreNetwork();
   },
   async crashWhileSending(phone: Phone, value: number) {
