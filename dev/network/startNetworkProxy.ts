@@ -73,10 +73,14 @@ export async function startNetworkProxy(port = 0): Promise<NetworkProxy> {
     const response = await forwardRequest(request, logged.body).finally(() => {
       activeRequestCount -= 1;
     });
-    logged.response = response;
-    return response.status === 200 && logged.url.includes(':batchGet')
-      ? { status: 200, body: replaceDocuments(response.body, stubbedDocuments) }
-      : response;
+    logged.response =
+      response.status === 200 && logged.url.includes(':batchGet')
+        ? {
+            status: 200,
+            body: replaceDocuments(response.body, stubbedDocuments),
+          }
+        : response;
+    return logged.response;
   }
 
   async function getOutcome(

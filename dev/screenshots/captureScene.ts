@@ -7,7 +7,7 @@ import {
   type PhoneHost,
 } from '../browser/openPhone';
 import { ROOT_DIRECTORY } from '../stack/paths';
-import type { Scene } from './scene';
+import { playScene, type Scene } from './scene';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 
@@ -22,14 +22,7 @@ export async function captureScene(
 ): Promise<string[]> {
   const phone = await openPhone(host, scene, viewport);
   const problems: string[] = [];
-  try {
-    await scene.prepare?.(phone);
-    await phone.launchApp();
-    await scene.run?.(phone);
-    await phone.waitUntilIdle();
-  } catch (error) {
-    problems.push(String(error));
-  }
+  await playScene(scene, phone).catch(error => problems.push(String(error)));
   try {
     await phone.page.screenshot({
       path: path.join(OUTPUT_DIRECTORY, `${scene.name}-${viewport.width}.png`),

@@ -1,26 +1,9 @@
-import { readdirSync } from 'node:fs';
-import path from 'node:path';
 import { SMALL_SCREEN, STANDARD_SCREEN } from '../browser/openPhone';
 import { startPhoneHost } from '../browser/startPhoneHost';
 import { runCommand } from '../stack/runCommand';
 import { ensureStack } from '../stack/startStack';
 import { captureScene } from './captureScene';
-import type { Scene } from './scene';
-
-const SCENES_DIRECTORY = path.join(__dirname, 'scenes');
-
-/** Prefixes each scene's name with the name of its file. */
-function loadScenes(): Scene[] {
-  return readdirSync(SCENES_DIRECTORY).flatMap(fileName => {
-    const { scenes }: { scenes: Scene[] } = require(
-      path.join(SCENES_DIRECTORY, fileName),
-    );
-    return scenes.map(scene => ({
-      ...scene,
-      name: `${path.parse(fileName).name}-${scene.name}`,
-    }));
-  });
-}
+import { loadScenes } from './loadScenes';
 
 // Each argument is a regular expression for the names of the PNG files.
 runCommand(async addCleanup => {

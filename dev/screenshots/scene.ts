@@ -8,3 +8,10 @@ export type Scene = PhoneSettings & {
   /** Runs once the launched app is idle, and leads to the state to capture. */
   run?: (phone: Phone) => Promise<unknown>;
 };
+
+export async function playScene(scene: Scene, phone: Phone): Promise<void> {
+  await scene.prepare?.(phone);
+  await phone.launchApp();
+  await scene.run?.(phone);
+  await phone.waitUntilIdle();
+}
