@@ -1,6 +1,6 @@
 import { ApiError, toApiError } from './apiError';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 /**
  * Runs a Firebase call, and rejects only with an ApiError. The SDK cannot
