@@ -1,10 +1,11 @@
 import { clickButton } from '../../dev/browser/clickControl';
 import { setUpPhoneHost } from './setUpPhoneHost';
 
-const { launchPhone } = setUpPhoneHost();
+const { openTestPhone } = setUpPhoneHost();
 
 test('a vertical drag that starts on the chart scrolls the list', async () => {
-  const { page, waitUntilIdle } = await launchPhone();
+  const { page, launchApp, waitUntilIdle } = await openTestPhone();
+  await launchApp();
   await clickButton(page, /^Dólar BCV/);
   await waitUntilIdle();
   const chart = page.getByRole('img', { name: /^Gráfico/ });

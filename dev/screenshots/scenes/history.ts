@@ -44,6 +44,7 @@ export const scenes: Scene[] = [
     name: 'list',
     run: async phone => {
       await openHistory(phone, 'USDT P2P');
+      await phone.waitUntilIdle();
       await phone.page.mouse.wheel(0, 700);
     },
   },

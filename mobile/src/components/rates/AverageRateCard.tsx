@@ -38,15 +38,17 @@ export default function AverageRateCard({
           style={tw`mt-1 h-8 w-3/10`}
         />
       </View>
-      <View style={tw`mt-2 flex-row items-center gap-1.5`}>
+      <View style={tw`mt-2 flex-row items-center gap-1`}>
         <StyledText aria-hidden variant="caption" color="tertiary">
           {t('common.rateType.BCV')}
         </StyledText>
         <GapArm />
         <View
-          style={tw`shrink flex-row flex-wrap items-center justify-center gap-x-1.5`}
+          style={tw`shrink flex-row flex-wrap items-center justify-center gap-x-1`}
         >
-          <StyledText color="secondary">{t('rates.gap')}</StyledText>
+          <StyledText variant="caption" color="secondary">
+            {t('rates.gap')}
+          </StyledText>
           <StyledText color="accent" weight="semibold" align="center">
             {formatGap(gap, language)}
           </StyledText>

@@ -30,7 +30,7 @@ export default function MainRateCard({
         <Sparkline
           series={series}
           color={rate.isStale ? 'tertiary' : 'accent'}
-          style={tw`mt-2 h-10 w-3/10`}
+          style={tw`my-1 h-9 w-3/10`}
         />
       </View>
       <RateTimestamp rate={rate} context={context} />

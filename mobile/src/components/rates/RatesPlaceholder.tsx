@@ -1,25 +1,19 @@
-import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { tw } from '../../theme';
 import Card from '../common/Card';
 import Placeholder from '../common/Placeholder';
+import PlaceholderGroup from '../common/PlaceholderGroup';
 
 export default function RatesPlaceholder() {
-  const { t } = useTranslation();
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      style={tw`gap-2.5`}
-    >
+    <PlaceholderGroup style={tw`gap-2.5`}>
       <CardPlaceholder style={tw`h-29`} />
       <View style={tw`flex-row gap-2.5`}>
         <CardPlaceholder style={tw`h-33 flex-1 p-3`} />
         <CardPlaceholder style={tw`h-33 flex-1 p-3`} />
       </View>
       <CardPlaceholder style={tw`h-31`} />
-    </View>
+    </PlaceholderGroup>
   );
 }
 

@@ -61,7 +61,7 @@ export default function HistoryScreen({
         />
       }
     >
-      <View style={tw`px-4`}>
+      <View style={tw`pb-1 pl-4`}>
         <UnderlineTabs
           tabs={RATE_KEYS.map(value => ({
             value,
@@ -80,7 +80,7 @@ export default function HistoryScreen({
         ListHeaderComponent={header}
         initialNumToRender={INITIAL_ROW_COUNT}
         windowSize={RENDER_WINDOW_SIZE}
-        contentContainerStyle={tw`px-4 pb-4 pt-2`}
+        contentContainerStyle={tw`px-4 pb-4 pt-1`}
       />
     </StackScreenLayout>
   );
