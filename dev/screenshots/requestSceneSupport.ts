@@ -1,5 +1,6 @@
 import type { PartialPayment } from '@morocota/core';
 import type { Locator, Page } from 'playwright-core';
+import { clickButton, clickTab } from '../browser/clickControl';
 import { REFERENCE_NOW } from '../browser/referenceRates';
 import type { AccountSeed, RequestSeed } from '../seed/createAccount';
 import {
@@ -51,16 +52,8 @@ export async function pressButtons(
   ...names: (string | RegExp)[]
 ): Promise<void> {
   for (const name of names) {
-    await getButton(page, name).click();
+    await clickButton(page, name);
   }
-}
-
-export function fillField(
-  page: Page,
-  name: string,
-  text: string,
-): Promise<void> {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
 }
 
 /** Opens the Requests tab, then presses the buttons `names` in order. */
@@ -68,6 +61,6 @@ export async function openRequests(
   page: Page,
   ...names: (string | RegExp)[]
 ): Promise<void> {
-  await page.getByRole('tab', { name: 'Cobros' }).click();
+  await clickTab(page, 'Cobros');
   await pressButtons(page, ...names);
 }

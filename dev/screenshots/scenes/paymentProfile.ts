@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
+import { fillField } from '../../browser/clickControl';
 import {
   createMerchant,
-  fillField,
   OLDER_REQUEST,
   openRequests,
   pressButtons,
@@ -10,13 +10,13 @@ import type { Scene } from '../scene';
 
 const account = { requests: [OLDER_REQUEST] };
 
-function openPrompt(page: Page, ...names: string[]): Promise<void> {
+function openPrompt(page: Page, ...names: (string | RegExp)[]): Promise<void> {
   return openRequests(page, /^Yelitza/, 'Reenviar', 'Enviar igual', ...names);
 }
 
 export const scenes: Scene[] = [
   { name: 'prompt', account, run: ({ page }) => openPrompt(page) },
-  { name: 'banks', account, run: ({ page }) => openPrompt(page, 'Banco') },
+  { name: 'banks', account, run: ({ page }) => openPrompt(page, /^Banco/) },
   {
     name: 'invalid',
     account,

@@ -1,7 +1,7 @@
+import { fillField } from '../../browser/clickControl';
 import type { Phone } from '../../browser/openPhone';
 import {
   createMerchant,
-  fillField,
   getButton,
   LONG_REQUEST,
   OLDER_REQUEST,
@@ -16,8 +16,7 @@ const account = createMerchant(OLDER_REQUEST);
 
 /** Returns a `run` that opens OLDER_REQUEST and presses the buttons `names`. */
 function createRun(...names: string[]): (phone: Phone) => Promise<void> {
-  return ({ page }) =>
-    openRequests(page, /^Yelitza R\., [\d.,]+ Bs.*Torta/, ...names);
+  return ({ page }) => openRequests(page, /^Yelitza R\., Torta/, ...names);
 }
 
 export const scenes: Scene[] = [

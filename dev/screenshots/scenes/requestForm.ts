@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
+import { clickTab, fillField } from '../../browser/clickControl';
 import {
   createMerchant,
-  fillField,
   LONG_REQUEST,
   OLDER_REQUEST,
   openRequests,
@@ -86,7 +86,7 @@ export const scenes: Scene[] = [
     }),
     run: async ({ page }) => {
       await openRequests(page);
-      await page.getByRole('tab', { name: 'Pagados' }).click();
+      await clickTab(page, 'Pagados');
       await pressButtons(page, /^Yelitza/, 'Editar');
     },
   },

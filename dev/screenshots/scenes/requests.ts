@@ -1,9 +1,9 @@
 import type { Page } from 'playwright-core';
+import { clickTab, fillField } from '../../browser/clickControl';
 import { dragAcross } from '../../browser/dragAcross';
 import type { Phone } from '../../browser/openPhone';
 import {
   createMerchant,
-  fillField,
   getButton,
   LONG_REQUEST,
   OLDER_REQUEST,
@@ -19,7 +19,7 @@ const run = ({ page }: Phone): Promise<void> => openRequests(page);
 
 async function openFilter(page: Page, name: string): Promise<void> {
   await openRequests(page);
-  await page.getByRole('tab', { name }).click();
+  await clickTab(page, name);
 }
 
 async function searchFor(page: Page, query: string): Promise<void> {
@@ -43,7 +43,7 @@ export const scenes: Scene[] = [
     name: 'english',
     account,
     language: 'en',
-    run: ({ page }) => page.getByRole('tab', { name: 'Requests' }).click(),
+    run: ({ page }) => clickTab(page, 'Requests'),
   },
   { name: 'all', account, run: ({ page }) => openFilter(page, 'Todos') },
   { name: 'empty', run },
@@ -114,7 +114,7 @@ export const scenes: Scene[] = [
       await waitUntilIdle();
       await setIsOnline(false);
       await pressButtons(page, 'Marcar pagado', 'Listo');
-      await page.getByRole('tab', { name: 'Pagados' }).click();
+      await clickTab(page, 'Pagados');
       await getButton(page, 'Deshacer').waitFor({ state: 'hidden' });
     },
   },
@@ -138,7 +138,7 @@ export const scenes: Scene[] = [
     ),
     run: async ({ page }) => {
       await searchFor(page, 'yeli');
-      await page.getByRole('tab', { name: 'Todos' }).click();
+      await clickTab(page, 'Todos');
     },
   },
   { name: 'no-matches', account, run: ({ page }) => searchFor(page, 'Pedro') },

@@ -19,6 +19,7 @@ import TextField from '../common/TextField';
 import { maskNationalIdText } from '../forms/maskText';
 import PhoneField from '../forms/PhoneField';
 import { useFormField } from '../forms/useFormField';
+import PaymentDetailsPreview from './PaymentDetailsPreview';
 
 type Props = {
   form: UseFormReturn<
@@ -40,6 +41,7 @@ export default function PaymentProfileFields({ form }: Props) {
   const bankField = useFormField(control, 'bank');
   const idField = useFormField(control, 'nationalId');
   const phoneField = useFormField(control, 'phone');
+  const input = useWatch({ control });
   const idType = useWatch({ control, name: 'idType' });
   const idTypeOptions = ID_TYPES.map(value => ({
     value,
@@ -103,6 +105,7 @@ export default function PaymentProfileFields({ form }: Props) {
         autoComplete="tel"
         returnKeyType="done"
       />
+      <PaymentDetailsPreview input={input} />
     </>
   );
 }

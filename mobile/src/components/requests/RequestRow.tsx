@@ -61,43 +61,51 @@ function RequestRow({ onOpen, onToggleStatus, onDelete, ...state }: Props) {
             : onToggleStatus(request)
         }
         onPress={() => onOpen(request)}
-        style={tw`mx-4 min-h-17 flex-row items-center gap-3 border-b border-line py-2.5`}
+        style={tw`mx-4 min-h-17 justify-center gap-0.5 border-b border-line py-2.5 pl-13`}
       >
-        <ClientAvatar clientLabel={request.clientLabel} isPaid={isPaid} />
-        <View style={tw`flex-1 gap-0.5`}>
-          <View style={[tw`gap-x-3`, !isStacked && tw`flex-row`]}>
-            <View style={[tw`gap-0.5`, !isStacked && tw`flex-1`]}>
-              <StyledText weight="semibold" numberOfLines={isStacked ? 2 : 1}>
-                {request.clientLabel}
+        <View style={[tw`gap-x-3`, !isStacked && tw`flex-row`]}>
+          <View style={[tw`gap-0.5`, !isStacked && tw`flex-1`]}>
+            <StyledText weight="semibold" numberOfLines={isStacked ? 2 : 1}>
+              {request.clientLabel}
+            </StyledText>
+            <View style={tw`flex-row`}>
+              <StyledText
+                variant="caption"
+                color="secondary"
+                numberOfLines={1}
+                style={tw`shrink`}
+              >
+                {request.concept}
               </StyledText>
-              <View style={tw`flex-row`}>
-                <StyledText
-                  variant="caption"
-                  color="secondary"
-                  numberOfLines={1}
-                  style={tw`shrink`}
-                >
-                  {request.concept}
-                </StyledText>
-                <StyledText variant="caption" color="secondary">
-                  {request.concept === '' ? text.day : ` · ${text.day}`}
-                </StyledText>
-              </View>
-            </View>
-            <View style={[tw`gap-0.5`, isStacked ? tw`mt-1` : tw`items-end`]}>
-              <StyledText weight="semibold">{text.amountBs}</StyledText>
-              <StyledText variant="caption" color="tertiary">
-                {text.amount}
+              <StyledText
+                variant="caption"
+                color="secondary"
+                style={tw`shrink-0`}
+              >
+                {request.concept === '' ? text.day : ` · ${text.day}`}
               </StyledText>
             </View>
           </View>
-          {text.notes.map(note => (
-            <StyledText key={note.text} variant="caption" color={note.color}>
-              {note.text}
+          <View style={[tw`gap-0.5`, isStacked ? tw`mt-1` : tw`items-end`]}>
+            <StyledText weight="semibold">{text.amountBs}</StyledText>
+            <StyledText variant="caption" color="tertiary">
+              {text.amount}
             </StyledText>
-          ))}
+          </View>
         </View>
+        {text.notes.map(note => (
+          <StyledText key={note.text} variant="caption" color={note.color}>
+            {note.text}
+          </StyledText>
+        ))}
       </Touchable>
+      <View
+        aria-hidden
+        pointerEvents="none"
+        style={tw`absolute inset-y-0 left-4 justify-center`}
+      >
+        <ClientAvatar clientLabel={request.clientLabel} isPaid={isPaid} />
+      </View>
     </SwipeRow>
   );
 }

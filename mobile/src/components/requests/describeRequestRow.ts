@@ -57,12 +57,12 @@ export function describeRequestRow(
 
   const spokenLabel = [
     clientLabel,
-    amountBs,
-    amount,
-    t(`requests.status.${status}`),
     concept,
     day,
+    amountBs,
+    amount,
     ...notes.map(note => note.text),
+    t(`requests.status.${status}`),
   ]
     .filter(Boolean)
     .join(', ');

@@ -12,6 +12,7 @@ import { PAYMENT_PROFILES_COLLECTION } from '../../api/requestMutations';
 import type { RejectedChange } from '../../components/requests/RejectedChangeCard';
 import type requests from '../../i18n/catalogs/requests';
 import type { OutboxEntry, RejectionCause } from '../useOutbox';
+import { describeRejection } from './describeRejection';
 
 type ChangeSummary = {
   kind: keyof typeof requests.es.sync.rejected;
@@ -29,7 +30,7 @@ export function describeRejectedEntry(
     entryId: entry.id,
     title: t(`requests.sync.rejected.${kind}`),
     subject: [...new Set(values)].filter(Boolean).join(' · '),
-    reason: t(`requests.sync.error.${cause}`),
+    reason: describeRejection(entry.mutation, cause, t),
     canRetry: cause !== 'not-found',
   };
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useOutbox, type Mutation } from '../useOutbox';
+import { describeRejection } from './describeRejection';
 
 /** `errorMessage` is text for the user. */
 export type SaveResult = { ok: true } | { ok: false; errorMessage: string };
@@ -14,7 +15,10 @@ export function useSubmitMutation(): (
     try {
       const result = await submit(mutation);
       return result.status === 'rejected'
-        ? { ok: false, errorMessage: t(`requests.sync.error.${result.cause}`) }
+        ? {
+            ok: false,
+            errorMessage: describeRejection(mutation, result.cause, t),
+          }
         : { ok: true };
     } catch {
       return { ok: false, errorMessage: t('requests.sync.error.storage') };

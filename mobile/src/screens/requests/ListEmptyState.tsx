@@ -80,7 +80,11 @@ export default function ListEmptyState({
   ) : (
     <EmptyState
       icon={ReceiptText}
-      title={t('requests.list.noPaidTitle')}
+      title={
+        list.older.hasMore
+          ? t('requests.list.noRecentPaidTitle')
+          : t('requests.list.noPaidTitle')
+      }
       message={t('requests.list.noPaidMessage')}
     />
   );

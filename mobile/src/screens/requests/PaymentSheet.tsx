@@ -3,6 +3,7 @@ import {
   createPaymentFormSchema,
   formatBs,
   formatMoney,
+  formatSignedMoney,
   getBalance,
   parsePaymentBs,
   subtractMoney,
@@ -122,8 +123,14 @@ export default function PaymentSheet({ request: liveRequest, onClose }: Props) {
         />
         <FigureTile
           label={t('requests.detail.payment.nextBalance')}
-          value={formatBs(subtractMoney(balance.amountBs, paymentBs))}
-          caption={payment.ok ? `- ${formatBs(paymentBs)}` : undefined}
+          value={
+            payment.ok
+              ? formatBs(subtractMoney(balance.amountBs, paymentBs))
+              : '—'
+          }
+          caption={
+            payment.ok ? formatSignedMoney(-paymentBs, 'VES') : undefined
+          }
           color="accent"
         />
       </View>

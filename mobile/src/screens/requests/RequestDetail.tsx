@@ -13,7 +13,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../components/common/Banner';
 import RoundButton from '../../components/common/RoundButton';
-import { useToast } from '../../components/common/toastContext';
 import DeleteRequestSheet from '../../components/requests/DeleteRequestSheet';
 import OlderRateNotice from '../../components/requests/OlderRateNotice';
 import PaymentList from '../../components/requests/PaymentList';
@@ -41,7 +40,6 @@ export default function RequestDetail({ request, isSyncPending }: Props) {
   const { rates, now } = useRates();
   const { toggleStatus, deleteRequest, removePayment } = useRequestActions();
   const sendOrPrompt = useSendOrPrompt();
-  const showToast = useToast();
   const { activeName, runAction } = useSubmission<'send' | 'toggleStatus'>();
   const [sheet, setSheet] = useState<Sheet | null>(null);
 
@@ -49,25 +47,15 @@ export default function RequestDetail({ request, isSyncPending }: Props) {
   const isOwed = isCollectible(request);
   const isOutdated = isOwed && isQuoteOutdated(request, now);
   const currentQuote = createCurrentQuote(request, rates, now);
+  const hasRateChanged =
+    currentQuote !== null && currentQuote.rateUsed !== request.rateUsed;
+  const handleRequote = (): void => setSheet('requote');
 
   function handleSend(): void {
-    if (
-      isOutdated &&
-      currentQuote &&
-      currentQuote.amountBs !== request.amountBs
-    ) {
+    if (isOutdated && hasRateChanged) {
       setSheet('resend');
     } else {
       runAction('send', () => sendOrPrompt([request]));
-    }
-  }
-
-  function handleRequote(): void {
-    if (currentQuote === null) {
-      const message = t('requests.detail.requote.rateMissing');
-      showToast({ message, isError: true });
-    } else {
-      setSheet('requote');
     }
   }
 
@@ -135,7 +123,7 @@ export default function RequestDetail({ request, isSyncPending }: Props) {
         <RequestTools
           request={request}
           onAddPayment={() => setSheet('payment')}
-          onRequote={handleRequote}
+          onRequote={hasRateChanged && !isOutdated ? handleRequote : null}
           onRemind={() => setSheet('reminder')}
         />
       )}

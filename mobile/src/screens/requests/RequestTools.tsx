@@ -27,7 +27,8 @@ import { tw } from '../../theme';
 type Props = {
   request: PaymentRequest;
   onAddPayment: () => void;
-  onRequote: () => void;
+  /** Null hides the action. */
+  onRequote: (() => void) | null;
   onRemind: () => void;
 };
 
@@ -64,11 +65,13 @@ export default function RequestTools({
           label={t('requests.detail.payment.add')}
           onPress={handleAddPayment}
         />
-        <MenuRow
-          icon={RefreshCw}
-          label={t('requests.detail.requote.action')}
-          onPress={onRequote}
-        />
+        {onRequote !== null && (
+          <MenuRow
+            icon={RefreshCw}
+            label={t('requests.detail.requote.action')}
+            onPress={onRequote}
+          />
+        )}
         {debts.length > 1 && (
           <MenuRow
             icon={BellRing}

@@ -9,7 +9,7 @@ const es = {
   conceptPlaceholder: 'Qué estás cobrando',
   freezeNote: 'El monto en bolívares queda fijo al guardar.',
   keptQuoteNote:
-    'Conserva su tasa. Se recalcula si cambias el monto, la moneda o la tasa.',
+    'Conserva la tasa con que lo cotizaste. Pasa a la de hoy si cambias el monto, la moneda o la tasa.',
   paidNote: 'Ya está pagado. Reábrelo para cambiar el monto.',
   paymentsNote: 'Como tiene abonos, no puedes cambiar la moneda.',
   sourceNote:
@@ -35,7 +35,7 @@ const en: typeof es = {
   conceptPlaceholder: 'What you are charging for',
   freezeNote: 'The bolívar amount is fixed when you save.',
   keptQuoteNote:
-    'It keeps its rate. Changing the amount, currency or rate recomputes it.',
+    'It keeps the rate it was quoted at. Changing the amount, currency or rate applies the current one.',
   paidNote: 'It is already paid. Reopen it to change the amount.',
   paymentsNote: "It has partial payments, so the currency can't change.",
   sourceNote:

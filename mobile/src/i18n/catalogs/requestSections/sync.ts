@@ -1,10 +1,10 @@
 const es = {
   status: { pending: 'Sin sincronizar', rejected: 'No se guardó' },
   error: {
-    'permission-denied':
-      'El servidor no aceptó el cambio. Puede que haya cambiado en otro equipo.',
-    'not-found': 'El cobro fue eliminado en otro equipo.',
-    'invalid-argument': 'El servidor no aceptó estos datos.',
+    conflict:
+      'El servidor no aceptó el cambio. Puede que el cobro haya cambiado en otro equipo.',
+    deleted: 'El cobro fue eliminado en otro equipo.',
+    refused: 'El servidor no aceptó el cambio. Intenta de nuevo.',
     storage:
       'No se pudo guardar en el teléfono. Libera espacio e intenta de nuevo.',
   },
@@ -29,10 +29,10 @@ const es = {
 const en: typeof es = {
   status: { pending: 'Not synced', rejected: 'Not saved' },
   error: {
-    'permission-denied':
-      "The server didn't accept the change. It may have changed on another device.",
-    'not-found': 'The request was deleted on another device.',
-    'invalid-argument': "The server didn't accept this data.",
+    conflict:
+      "The server didn't accept the change. The request may have changed on another device.",
+    deleted: 'The request was deleted on another device.',
+    refused: "The server didn't accept the change. Try again.",
     storage: "Couldn't save on this phone. Free up space and try again.",
   },
   rejected: {
