@@ -29,7 +29,9 @@ export function bundleApp(platform: AppPlatform): AppBundleSize {
     `--platform=${platform}`,
     '--entry-file=index.js',
     '--dev=false',
-    '--minify=false',
+    '--minify=true',
+    '--reset-cache',
+    `--assets-dest=${path.join(OUTPUT_DIRECTORY, platform)}`,
     `--bundle-output=${javascriptPath}`,
     `--sourcemap-output=${sourceMapPath}`,
   ]);

@@ -68,6 +68,15 @@ describe('Gradle', () => {
     },
   );
 
+  test('the bundle task also tracks core and the lockfile', () => {
+    const [, argumentList] = appGradle.match(/inputs\.files\((.+)\)/);
+    expect(
+      findMatches(argumentList, /"(.+?)"/g).map(relativePath =>
+        existsSync(resolveMobilePath('android/app', relativePath)),
+      ),
+    ).toEqual([true, true]);
+  });
+
   test('only the release key signs a build explicitly', () => {
     expect(findMatches(appGradle, /signingConfig (\S+)/g)).toEqual([
       'signingConfigs.release',

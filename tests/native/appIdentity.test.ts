@@ -42,6 +42,13 @@ test.each([
   expect(readMobileFile(relativePath)).toContain(expected);
 });
 
+test.each([
+  [GRADLE_PATH, 'extraPackagerArgs = ["--minify", "true"]'],
+  [XCODE_PROJECT_PATH, 'EXTRA_PACKAGER_ARGS = "--minify true"'],
+])('%s minifies, as npm run bundle does', (relativePath, expected) => {
+  expect(readMobileFile(relativePath)).toContain(expected);
+});
+
 test('no file keeps text from the React Native template', () => {
   const templateText = /hello ?world|powered by|MorocotaTests|customize your/i;
   const sourcePaths = [

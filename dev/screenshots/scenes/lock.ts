@@ -36,37 +36,37 @@ async function relaunchWithLock(
 
 export const scenes: Scene[] = [
   {
-    name: 'lock',
+    name: 'locked',
     run: phone => relaunchWithLock(phone, 'faceId', 'cancelled'),
   },
   {
-    name: 'lock-failed',
+    name: 'failed',
     run: phone => relaunchWithLock(phone, 'biometrics', 'failed'),
   },
   {
-    name: 'lock-unavailable',
+    name: 'unavailable',
     language: 'en',
     run: phone => relaunchWithLock(phone, null, 'unavailable'),
   },
   {
-    name: 'lock-sign-out',
+    name: 'sign-out',
     run: async phone => {
       await relaunchWithLock(phone, null, 'unavailable');
       await phone.page.getByText('Entrar con mi correo').click();
     },
   },
   {
-    name: 'lock-auto-disabled',
+    name: 'auto-disabled',
     run: phone => relaunchWithLock(phone, null, 'success'),
   },
-  { name: 'lock-setting-on', run: pressLockSwitch },
+  { name: 'setting-on', run: pressLockSwitch },
   {
-    name: 'lock-setting-not-enrolled',
+    name: 'setting-not-enrolled',
     prepare: phone => setBiometrics(phone, null, 'unavailable'),
     run: pressLockSwitch,
   },
   {
-    name: 'lock-cover',
+    name: 'cover',
     run: async phone => {
       await pressLockSwitch(phone);
       await phone.page.evaluate(() =>
