@@ -1,10 +1,9 @@
-import { once } from 'node:events';
 import { createServer, type IncomingMessage } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { getCaracasDay } from '@morocota/core';
 import type { BcvRates } from '../../functions/src/rates/parseBcvPage';
 import type { RateSourceSettings } from '../../functions/src/serverDependencies';
+import { listenOnLoopback } from '../listenOnLoopback';
 import { getNextWeekday } from '../seed/getNextWeekday';
 import { renderBcvPage, renderP2pSearch } from './rateSourceResponses';
 import { SAMPLE_RATES } from './sampleRates';
@@ -53,15 +52,14 @@ export async function startFakeRateSourceServer({
       (error: Error) => response.writeHead(400).end(error.message),
     );
   });
-  await once(server.listen(port, '127.0.0.1'), 'listening');
-  const origin = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  const { url, close } = await listenOnLoopback(server, port);
 
   return {
     settings: {
-      bcvUrl: `${origin}/bcv`,
+      bcvUrl: `${url}/bcv`,
       // Requested only after a TLS chain error, which plain HTTP cannot cause.
-      bcvIntermediateUrl: `${origin}/intermediate.crt`,
-      p2pUrl: `${origin}/p2p`,
+      bcvIntermediateUrl: `${url}/intermediate.crt`,
+      p2pUrl: `${url}/p2p`,
     },
     setBcvRates: rates => {
       bcvRates = rates;
@@ -72,10 +70,7 @@ export async function startFakeRateSourceServer({
     overrideResponse: (source, response) => {
       overrides[source] = response;
     },
-    close: async () => {
-      server.close().closeAllConnections();
-      await once(server, 'close');
-    },
+    close,
   };
 }
 

@@ -1,10 +1,10 @@
 import { fetch, type RequestInit } from 'undici';
 
-export const DEFAULT_TIMEOUT_MS = 15_000;
+const DEFAULT_TIMEOUT_MS = 15_000;
 /** BCV's page, the largest response, is about 150 kB. */
 export const MAX_BODY_BYTES = 2_000_000;
 
-export type DownloadOptions = RequestInit & { timeoutMs?: number };
+type DownloadOptions = RequestInit & { timeoutMs?: number };
 
 /**
  * Returns the decompressed response body. Throws on a status outside 2xx, a

@@ -1,30 +1,22 @@
 import {
   capitalizeText,
-  formatDay,
   formatDecimal,
   getDailyChangePct,
-  getHistoryYear,
   type RatePoint,
 } from '@morocota/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useLanguage } from '../../i18n/useLanguage';
 import { tw } from '../../theme';
 import StyledText from '../common/StyledText';
 import ChangeBadge from '../rates/ChangeBadge';
+import { useDayText } from './useDayText';
 
 type Props = { point: RatePoint; today: string };
 
 export default memo(function CloseRow({ point, today }: Props) {
   const { t } = useTranslation();
-  const language = useLanguage();
-  const day = formatDay(point.day, 'medium', language);
-  const year = getHistoryYear(point.day);
-  const dayText =
-    year === getHistoryYear(today)
-      ? day
-      : t('history.dayWithYear', { day, year });
+  const dayText = useDayText(point.day, 'medium', today);
   return (
     <View
       accessible
@@ -32,7 +24,7 @@ export default memo(function CloseRow({ point, today }: Props) {
     >
       <StyledText>
         {point.day === today
-          ? `${t('rates.today')}, ${day}`
+          ? `${t('rates.today')}, ${dayText}`
           : capitalizeText(dayText)}
       </StyledText>
       <View style={tw`grow flex-row items-center justify-end gap-1.5`}>

@@ -1,15 +1,12 @@
 import {
   capitalizeText,
-  formatDay,
   formatDecimal,
   getDailyChangePct,
-  getHistoryYear,
   type RatePoint,
 } from '@morocota/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useLanguage } from '../../i18n/useLanguage';
 import { tw } from '../../theme';
 import AmountText from '../common/AmountText';
 import Badge from '../common/Badge';
@@ -19,6 +16,7 @@ import ChartAxes from './ChartAxes';
 import { findNearestPoint, getChartGeometry } from './chartGeometry';
 import ScrubArea from './ScrubArea';
 import SeriesPlot from './SeriesPlot';
+import { useDayText } from './useDayText';
 
 type Props = {
   /** Not empty. */
@@ -37,12 +35,10 @@ export default function HistoryChart({
   summary,
 }: Props) {
   const { t } = useTranslation();
-  const language = useLanguage();
   const geometry = useMemo(() => getChartGeometry(series), [series]);
   const [cursorX, setCursorX] = useState<number | null>(null);
   const point = findNearestPoint(geometry.points, cursorX ?? 1);
-  const day = capitalizeText(formatDay(point.day, 'long', language));
-  const year = getHistoryYear(point.day);
+  const dayText = useDayText(point.day, 'long', today);
 
   // Snapping to a point skips the renders between two points.
   function handleScrub(x: number | null): void {
@@ -62,9 +58,7 @@ export default function HistoryChart({
         </View>
         <View style={tw`min-h-6 flex-row flex-wrap items-center gap-x-2`}>
           <StyledText color="secondary" style={tw`text-[13px]`}>
-            {year === getHistoryYear(today)
-              ? day
-              : t('history.dayWithYear', { day, year })}
+            {capitalizeText(dayText)}
           </StyledText>
           <ChangeBadge changePct={getDailyChangePct(point)} />
         </View>
