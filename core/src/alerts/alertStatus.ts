@@ -1,11 +1,11 @@
-import type { Rate, RateKey, RateSnapshot } from '../rates/rateTypes';
-import { getCurrentRates } from '../rates/currentRates';
+import type { RateKey, RateSnapshot } from '../rates/rateTypes';
+import { getCaracasDay } from '../time/caracasTime';
 import type { AlertState } from './alertTypes';
-import { getWatchedRates } from './watchedRates';
+import { getWatchedRate, type WatchedRate } from './watchedRate';
 
 /** What an enabled alert compares, or would compare if it were enabled now. */
 export type AlertStatus = {
-  rate: Rate | null;
+  rate: WatchedRate | null;
   /** True when `rate` is published but not yet in effect. */
   isNextRate: boolean;
   baseline: number | null;
@@ -19,14 +19,13 @@ export function getAlertStatus(
   snapshots: RateSnapshot[],
   now: Date,
 ): AlertStatus {
-  const rate = getWatchedRates(snapshots, now)[source];
-  const effectiveRate = getCurrentRates(snapshots, now)[source];
+  const rate = getWatchedRate(snapshots, source, now);
   const storedBaseline = state?.enabled ? state.baseline : null;
   const isCoolingDown =
     state !== null && state.cooldownEndsAt > now.toISOString();
   return {
     rate,
-    isNextRate: rate?.valueDate !== effectiveRate?.valueDate,
+    isNextRate: rate !== null && rate.startDay > getCaracasDay(now),
     baseline: storedBaseline ?? rate?.value ?? null,
     cooldownEndsAt: isCoolingDown ? state.cooldownEndsAt : null,
   };

@@ -3,4 +3,4 @@ export * from './alertState';
 export * from './alertStatus';
 export * from './alertTypes';
 export * from './triggerValues';
-export * from './watchedRates';
+export * from './watchedRate';

@@ -2,9 +2,10 @@ import {
   applyBaseline,
   applyNotifiedValue,
   getAlertId,
-  getWatchedRates,
+  getWatchedRate,
+  RATE_KEYS,
   type AlertState,
-  type Rate,
+  type WatchedRate,
 } from '@morocota/core';
 import type {
   Firestore,
@@ -34,15 +35,16 @@ export async function checkRateAlerts(
 ): Promise<void> {
   const { firestore, getNow } = dependencies;
   const now = getNow();
-  const rates = getWatchedRates(await fetchRateSnapshots(firestore), now);
+  const snapshots = await fetchRateSnapshots(firestore);
 
-  for (const rate of Object.values(rates)) {
+  for (const rateKey of RATE_KEYS) {
+    const rate = getWatchedRate(snapshots, rateKey, now);
     if (rate === null || rate.isStale) {
       continue;
     }
     const enabledStates = firestore
       .collection('alertStates')
-      .where('source', '==', rate.key)
+      .where('source', '==', rateKey)
       .where('enabled', '==', true);
     await setMissingBaselines(firestore, enabledStates, rate);
     for (const query of createCrossingQueries(enabledStates, rate, now)) {
@@ -57,7 +59,7 @@ export async function checkRateAlerts(
 async function setMissingBaselines(
   firestore: Firestore,
   enabledStates: Query,
-  rate: Rate,
+  rate: WatchedRate,
 ): Promise<void> {
   const query = enabledStates.where('baseline', '==', null);
   for await (const page of queryPages(query)) {
@@ -73,7 +75,7 @@ async function setMissingBaselines(
 
 function createCrossingQueries(
   enabledStates: Query,
-  rate: Rate,
+  rate: WatchedRate,
   now: Date,
 ): Query[] {
   return [
@@ -89,7 +91,7 @@ function createCrossingQueries(
 async function notifyPage(
   dependencies: AlertDependencies,
   page: QueryDocumentSnapshot[],
-  rate: Rate,
+  rate: WatchedRate,
   now: Date,
 ): Promise<void> {
   const { notifications } = await notifyUsers(
@@ -118,7 +120,7 @@ async function notifyPage(
 
 function createPendingMessage(
   { userId, source, baseline, baselineVersion }: AlertState,
-  rate: Rate,
+  rate: WatchedRate,
   now: Date,
 ): PendingMessage {
   // A state that has trigger values has a baseline.

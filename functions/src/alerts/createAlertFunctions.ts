@@ -5,6 +5,7 @@ import { checkRateAlerts } from './checkRateAlerts';
 import { createInboxSender } from './createInboxSender';
 import { sendDailySummaries } from './sendDailySummaries';
 import { syncAlertState } from './syncAlertState';
+import { syncPushToken } from './syncPushToken';
 
 // The phone's inbox query overlaps its cursor by more than this.
 const SEND_TIMEOUT_SECONDS = 540;
@@ -29,6 +30,10 @@ export function createAlertFunctions({
     syncAlertState: onDocumentWritten(
       { region, document: 'alertSettings/{alertId}', retry: true },
       event => syncAlertState(dependencies, event.params.alertId),
+    ),
+    syncPushToken: onDocumentWritten(
+      { region, document: 'pushTokens/{tokenId}', retry: true },
+      event => syncPushToken(dependencies, event.params.tokenId),
     ),
     // Every successful fetch rewrites this document, even with equal values,
     // which is what fires an alert whose cooldown has just ended.

@@ -8,6 +8,7 @@ import {
   type Language,
   type NotificationText,
   type Rate,
+  type WatchedRate,
 } from '@morocota/core';
 
 const es = {
@@ -20,7 +21,8 @@ const es = {
   increase: 'subió',
   decrease: 'bajó',
   baseline: 'antes',
-  valueDate: 'Rige desde el',
+  startDay: 'Rige desde el',
+  valueDate: 'fecha valor',
   summary: 'Tasas del',
   stale: 'desactualizada',
 };
@@ -35,7 +37,8 @@ const en: typeof es = {
   increase: 'rose',
   decrease: 'fell',
   baseline: 'was',
-  valueDate: 'Applies from',
+  startDay: 'Applies from',
+  valueDate: 'value date',
   summary: 'Rates for',
   stale: 'stale',
 };
@@ -44,7 +47,7 @@ const CATALOGS = { es, en };
 
 /** The body dates the value, because a phone can display it days later. */
 export function formatRateAlert(
-  rate: Rate,
+  rate: WatchedRate,
   baseline: number,
   language: Language,
 ): NotificationText {
@@ -77,10 +80,14 @@ export function formatDailySummary(
   };
 }
 
-function formatRateDate(rate: Rate, language: Language): string {
+function formatRateDate(rate: WatchedRate, language: Language): string {
   if (rate.key === 'BCV_USD' || rate.key === 'BCV_EUR') {
-    const valueDate = formatDay(rate.valueDate, 'long', language);
-    return `${CATALOGS[language].valueDate} ${valueDate}`;
+    const catalog = CATALOGS[language];
+    const text = `${catalog.startDay} ${formatDay(rate.startDay, 'long', language)}`;
+    const valueDate = formatDay(rate.valueDate, 'medium', language);
+    return rate.startDay === rate.valueDate
+      ? text
+      : `${text} (${catalog.valueDate} ${valueDate})`;
   }
   const day = formatDay(getCaracasDay(rate.fetchedAt), 'short', language);
   return `${day}, ${formatTime(rate.fetchedAt, language)}`;

@@ -2,7 +2,7 @@ import type { AlertNotification, Language, User } from '@morocota/core';
 import type { Firestore } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions';
 import type { ServerDependencies } from '../serverDependencies';
-import type { OutgoingMessage, PushSender } from './pushSender';
+import type { PushSender } from './pushSender';
 
 export type AlertDependencies = Pick<
   ServerDependencies,
@@ -11,7 +11,7 @@ export type AlertDependencies = Pick<
 
 export type PendingMessage = {
   userId: string;
-  createMessage: (language: Language) => OutgoingMessage;
+  createMessage: (language: Language) => Omit<AlertNotification, 'tokens'>;
 };
 
 export type DeliveryResult = {
@@ -19,18 +19,25 @@ export type DeliveryResult = {
   failureCount: number;
 };
 
-/** Sends each message in its user's language. Deleted users are skipped. */
+/** `pushTokens` is absent until syncPushToken registers the first device. */
+type Recipient = User & { pushTokens?: string[] };
+
+/** Sends each message to its user's devices, in their language. Deleted users are skipped. */
 export async function notifyUsers(
   { firestore, pushSender }: AlertDependencies,
   pendingMessages: PendingMessage[],
 ): Promise<DeliveryResult> {
-  const languages = await fetchLanguages(
+  const recipients = await fetchRecipients(
     firestore,
     pendingMessages.map(({ userId }) => userId),
   );
   const messages = pendingMessages.flatMap(({ userId, createMessage }) => {
-    const language = languages.get(userId);
-    return language === undefined ? [] : [createMessage(language)];
+    const recipient = recipients.get(userId);
+    if (recipient === undefined) {
+      return [];
+    }
+    const { language, pushTokens = [] } = recipient;
+    return { ...createMessage(language), tokens: pushTokens };
   });
   const results = await pushSender.sendMessages(messages);
   return {
@@ -56,17 +63,17 @@ export function reportFailures(
   return failures.length;
 }
 
-async function fetchLanguages(
+async function fetchRecipients(
   firestore: Firestore,
   userIds: string[],
-): Promise<Map<string, Language | undefined>> {
+): Promise<Map<string, Recipient | undefined>> {
   const documents = await firestore.getAll(
     ...userIds.map(userId => firestore.doc(`users/${userId}`)),
   );
   return new Map(
     documents.map(document => [
       document.id,
-      (document.data() as User | undefined)?.language,
+      document.data() as Recipient | undefined,
     ]),
   );
 }

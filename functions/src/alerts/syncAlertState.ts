@@ -1,6 +1,6 @@
 import {
   applyAlertSetting,
-  getWatchedRates,
+  getWatchedRate,
   type AlertSetting,
   type AlertState,
 } from '@morocota/core';
@@ -15,7 +15,7 @@ export async function syncAlertState(
   { firestore, getNow }: Pick<ServerDependencies, 'firestore' | 'getNow'>,
   alertId: string,
 ): Promise<void> {
-  const rates = getWatchedRates(await fetchRateSnapshots(firestore), getNow());
+  const snapshots = await fetchRateSnapshots(firestore);
   const stateReference = firestore.doc(`alertStates/${alertId}`);
 
   await firestore.runTransaction(async transaction => {
@@ -32,10 +32,10 @@ export async function syncAlertState(
       return;
     }
     const state = (stateDocument?.data() as AlertState | undefined) ?? null;
-    const currentValue = rates[setting.source]?.value ?? null;
+    const rate = getWatchedRate(snapshots, setting.source, getNow());
     transaction.set(
       stateReference,
-      applyAlertSetting(state, setting, currentValue),
+      applyAlertSetting(state, setting, rate?.value ?? null),
     );
   });
 }

@@ -38,7 +38,7 @@ export default function AlertCard({
       return t('alerts.rateUnknown');
     }
     const value = formatBs(rate.value);
-    const day = formatDay(rate.valueDate, 'medium', language);
+    const day = formatDay(rate.startDay, 'medium', language);
     return isNextRate ? t('alerts.nextRate', { value, day }) : value;
   }
 

@@ -48,20 +48,9 @@ export default function AlertsScreen({ route }: Props) {
     );
   }
 
-  return (
-    <StackScreenLayout
-      title={t('common.alerts')}
-      footer={
-        hasSaveError && (
-          <Banner
-            tone="error"
-            message={t('common.saveFailed')}
-            action={{ label: t('common.close'), onPress: dismissSaveError }}
-          />
-        )
-      }
-    >
-      {!isOnline && <OfflineBanner message={t('alerts.offline')} />}
+  // Pinned, because the toggle that causes a banner can be scrolled far down.
+  const footer = (permission.isDenied || hasSaveError) && (
+    <>
       {permission.isDenied && (
         <Banner
           tone="warning"
@@ -73,6 +62,19 @@ export default function AlertsScreen({ route }: Props) {
           }}
         />
       )}
+      {hasSaveError && (
+        <Banner
+          tone="error"
+          message={t('common.saveFailed')}
+          action={{ label: t('common.close'), onPress: dismissSaveError }}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <StackScreenLayout title={t('common.alerts')} footer={footer}>
+      {!isOnline && <OfflineBanner message={t('alerts.offline')} />}
       <StyledText color="secondary">{t('alerts.introduction')}</StyledText>
       {settings.isLoading ? (
         <AlertsPlaceholder />
