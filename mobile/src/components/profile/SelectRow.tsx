@@ -1,27 +1,61 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { tw } from '../../theme';
+import BottomSheet from '../common/BottomSheet';
 import MenuRow from '../common/MenuRow';
-import Select, { type SelectProps } from '../common/Select';
+import OptionRow from '../common/OptionRow';
+import type { SelectProps } from '../common/Select';
+import Touchable from '../common/Touchable';
 
-type Props<Value extends string> = SelectProps<Value> & { icon: LucideIcon };
+type Props<Value extends string> = Omit<SelectProps<Value>, 'search'> & {
+  icon: LucideIcon;
+};
 
-/** A MenuRow that opens a dropdown. */
+/** A MenuRow whose options open in a sheet, which fits wherever the row is scrolled. */
 export default function SelectRow<Value extends string>({
   icon,
-  ...selectProps
+  label,
+  options,
+  value,
+  onChange,
+  isDisabled,
 }: Props<Value>) {
-  const { label, options, value } = selectProps;
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedLabel = options.find(option => option.value === value)?.label;
+
+  function handleSelect(selectedValue: Value): void {
+    setIsOpen(false);
+    if (selectedValue !== value) {
+      onChange(selectedValue);
+    }
+  }
+
   return (
-    <Select {...selectProps} style={tw`gap-3`}>
-      <View style={tw`flex-1`}>
-        <MenuRow
-          icon={icon}
-          label={label}
-          value={options.find(option => option.value === value)?.label}
-          accessory={null}
-        />
-      </View>
-    </Select>
+    <>
+      <Touchable
+        aria-label={selectedLabel ? `${label}: ${selectedLabel}` : label}
+        disabled={isDisabled}
+        onPress={() => setIsOpen(true)}
+      >
+        <MenuRow icon={icon} label={label} value={selectedLabel} />
+      </Touchable>
+      <BottomSheet
+        isVisible={isOpen}
+        title={label}
+        onClose={() => setIsOpen(false)}
+      >
+        <View role="radiogroup" aria-label={label} style={tw`-mx-3.5`}>
+          {options.map(option => (
+            <OptionRow
+              key={option.value}
+              option={option}
+              isSelected={option.value === value}
+              onPress={() => handleSelect(option.value)}
+            />
+          ))}
+        </View>
+      </BottomSheet>
+    </>
   );
 }

@@ -48,7 +48,7 @@ const es = {
     unsaved_other:
       'Tienes {{count}} cambios sin sincronizar. Si cierras sesión ahora, se pierden.',
     confirm: 'Sí, cerrar sesión',
-    confirmUnsaved: 'Cerrar y perder',
+    confirmUnsaved: 'Cerrar igual',
   },
   signOutAll: {
     label: 'Cerrar sesión en todos los equipos',
@@ -126,7 +126,7 @@ const en: typeof es = {
     unsaved_other:
       "{{count}} changes haven't synced. If you sign out now, they will be lost.",
     confirm: 'Yes, sign out',
-    confirmUnsaved: 'Discard and sign out',
+    confirmUnsaved: 'Sign out anyway',
   },
   signOutAll: {
     label: 'Sign out all devices',

@@ -11,7 +11,10 @@ export default function SignOutSheet({ onClose }: Props) {
   const { t } = useTranslation();
   const { signOut } = useSession();
   const signOutMutation = useMutation({ mutationFn: () => signOut() });
-  const unsavedCount = useOutbox().entries.length;
+  // A device registration is not a change that the user made.
+  const unsavedCount = useOutbox().entries.filter(
+    ({ mutation }) => mutation.collection !== 'pushTokens',
+  ).length;
   const hasUnsaved = unsavedCount > 0;
 
   return (

@@ -1,5 +1,6 @@
 import { joiResolver } from '@hookform/resolvers/joi';
 import { signInFormSchema } from '@morocota/core';
+import Info from 'lucide-react-native/icons/info';
 import { useEffect } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +13,7 @@ import ScreenLayout from '../../components/common/ScreenLayout';
 import StyledText from '../../components/common/StyledText';
 import TextField from '../../components/common/TextField';
 import PrivacyLink from '../../components/signIn/PrivacyLink';
+import { useFitsAboveKeyboard } from '../../hooks/signIn/useFitsAboveKeyboard';
 import { usePendingLogin } from '../../hooks/signIn/usePendingLogin';
 import { useRequestLogin } from '../../hooks/signIn/useRequestLogin';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -20,11 +22,15 @@ import { translateValidationError } from '../../i18n/translateValidationError';
 import type { StackScreenProps } from '../../navigation/routes';
 import { tw } from '../../theme';
 
+// Height in dp from the top of the screen to the end of the Send button.
+const CONTENT_HEIGHT = 500;
+
 export default function SignInScreen({
   navigation,
 }: StackScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const hasSpaceForHeadline = useFitsAboveKeyboard(CONTENT_HEIGHT);
   const { signOutReason } = useSession();
   const { pendingEmail } = usePendingLogin();
   const { requestCode, isSending, errorMessage } = useRequestLogin();
@@ -50,12 +56,16 @@ export default function SignInScreen({
     <ScreenLayout>
       <View style={tw`max-h-14 min-h-2 grow`} />
       <View style={tw`gap-3 px-2`}>
-        <BrandMark size={64} />
-        <StyledText role="heading" variant="display" style={tw`mt-3`}>
-          {t('signIn.headline')}
-          {'\n'}
-          <Text style={tw`text-accent`}>{t('signIn.headlineAccent')}</Text>
-        </StyledText>
+        {hasSpaceForHeadline && (
+          <>
+            <BrandMark size={64} />
+            <StyledText role="heading" variant="display" style={tw`mt-3`}>
+              {t('signIn.headline')}
+              {'\n'}
+              <Text style={tw`text-accent`}>{t('signIn.headlineAccent')}</Text>
+            </StyledText>
+          </>
+        )}
         <StyledText
           variant="heading"
           weight="normal"
@@ -67,6 +77,7 @@ export default function SignInScreen({
         {signOutReason !== null && (
           <Banner
             tone="info"
+            icon={Info}
             message={t(`signIn.signOutReason.${signOutReason}`)}
           />
         )}

@@ -18,6 +18,7 @@ import { useAnnouncement } from '../../components/common/useAnnouncement';
 import CodeField from '../../components/signIn/CodeField';
 import ResendControl from '../../components/signIn/ResendControl';
 import { useCountdown } from '../../hooks/signIn/useCountdown';
+import { useFitsAboveKeyboard } from '../../hooks/signIn/useFitsAboveKeyboard';
 import { usePendingLogin } from '../../hooks/signIn/usePendingLogin';
 import { useRequestLogin } from '../../hooks/signIn/useRequestLogin';
 import { useVerifyLogin } from '../../hooks/signIn/useVerifyLogin';
@@ -25,6 +26,9 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import type { StackScreenProps } from '../../navigation/routes';
 import { colors, tw } from '../../theme';
 import StackScreenLayout from '../StackScreenLayout';
+
+// Height in dp from the top of the screen to the end of the resend control.
+const CONTENT_HEIGHT = 460;
 
 export default function VerifyCodeScreen({
   navigation,
@@ -34,6 +38,7 @@ export default function VerifyCodeScreen({
   const { t } = useTranslation();
   const showToast = useToast();
   const isOnline = useIsOnline();
+  const hasSpaceForHeading = useFitsAboveKeyboard(CONTENT_HEIGHT);
   const { setPendingEmail } = usePendingLogin();
   const resend = useRequestLogin();
   const resendCountdown = useCountdown(LOGIN_RESEND_INTERVAL_SECONDS);
@@ -79,10 +84,14 @@ export default function VerifyCodeScreen({
   return (
     <StackScreenLayout>
       <View style={tw`gap-3 px-2 pt-2`}>
-        <IconCircle icon={Mail} size={56} />
-        <StyledText role="heading" variant="display" style={tw`mt-2`}>
-          {t('signIn.codeTitle')}
-        </StyledText>
+        {hasSpaceForHeading && (
+          <>
+            <IconCircle icon={Mail} size={56} />
+            <StyledText role="heading" variant="display" style={tw`mt-2`}>
+              {t('signIn.codeTitle')}
+            </StyledText>
+          </>
+        )}
         <StyledText
           variant="heading"
           weight="normal"
