@@ -2,6 +2,7 @@ import crypto from 'node:crypto';
 import { MINUTE_MS } from '@morocota/core';
 import { getOrCreateUser } from '../../functions/src/auth/getOrCreateUser';
 import { verifyLogin } from '../../functions/src/auth/verifyLogin';
+import { createWrongCode } from '../support/createWrongCode';
 import { setUpLoginServer } from './support/setUpLoginServer';
 
 const EMAIL = 'maria@example.com';
@@ -17,10 +18,6 @@ const {
 const { firestore, auth } = dependencies;
 
 afterEach(() => jest.restoreAllMocks());
-
-function createWrongCode(code, offset = 1) {
-  return String((Number(code) + offset) % 1_000_000).padStart(6, '0');
-}
 
 async function submitWrongCodes(code, attemptCount) {
   const replies = [];
