@@ -34,7 +34,7 @@ const RATE_QUESTION = /\b(tasas?|rates?)\b/i;
 const PHONE = /\b04\d{2}-?\d{3}-?\d{4}\b/;
 const AMOUNT = /\d+([.,]\d+)*/;
 const CLIENT_LABEL =
-  /\s(?:a|to) (?:the )?(?!request|tasa)(\p{L}[\p{L} .]*?)(?= (?:por|for) | ?[\d$€,]|$)/iu;
+  /\s(?:a|to) (?:the )?(?!bill|request|tasa)(\p{L}[\p{L} .]*?)(?= (?:por|for) | ?[\d$€,]|$)/iu;
 const CONCEPT = /\s(?:por|for) (?:(?:el|la|los|las|un|una|an?|the) )?(.+)/i;
 
 /** Keyword matching in place of the model, for a few common phrasings. */
@@ -110,7 +110,11 @@ function extractFollowUp(
     if (previous.amount !== null && previous.currency === null && currency) {
       return { ...previous, currency };
     }
-    if (previous.amount !== null && previous.clientLabel === null) {
+    if (
+      previous.amount !== null &&
+      previous.clientLabel === null &&
+      amount === null
+    ) {
       return { ...previous, clientLabel: text.replace(/^(a|to) /i, '') };
     }
   }

@@ -1,7 +1,6 @@
-import { once } from 'node:events';
 import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
+import { listenOnLoopback } from '../listenOnLoopback';
 import { extractFakeAction } from './extractFakeAction';
 
 type Content = { role: 'user' | 'model'; parts: [{ text: string }] };
@@ -15,7 +14,7 @@ type GeminiResponse = { status: number; body: object };
 export type FakeGeminiServer = {
   baseUrl: string;
   getRequests: () => GeminiRequest[];
-  /** Replaces the next response; `'none'` leaves that request unanswered. */
+  /** Queues a response for one request; `'none'` leaves that request unanswered. */
   setNextResponse: (response: GeminiResponse | 'none') => void;
   close: () => Promise<void>;
 };
@@ -55,18 +54,15 @@ export async function startFakeGeminiServer({
       response.end(JSON.stringify(result.body));
     }
   });
-  await once(server.listen(port, '127.0.0.1'), 'listening');
+  const { url, close } = await listenOnLoopback(server, port);
 
   return {
-    baseUrl: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    baseUrl: url,
     getRequests: () => requests,
     setNextResponse: response => {
       queuedResponses.push(response);
     },
-    close: async () => {
-      server.close().closeAllConnections();
-      await once(server, 'close');
-    },
+    close,
   };
 }
 

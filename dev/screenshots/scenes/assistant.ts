@@ -144,6 +144,14 @@ export const scenes: Scene[] = [
     phone.network.intercept(':commit', 'deny');
     return pressButton(phone, 'Confirmar');
   }),
+  createChatScene({ name: 'rejected-later' }, [DRAFT_TEXT], async phone => {
+    await phone.setIsOnline(false);
+    await pressButton(phone, 'Confirmar');
+    phone.network.intercept(':commit', 'deny');
+    await phone.page.getByText(/^Cobro guardado/).waitFor();
+    await phone.page.getByText(/^Cobro guardado/).waitFor({ state: 'hidden' });
+    await phone.setIsOnline(true);
+  }),
   createChatScene({ name: 'deleted' }, [DRAFT_TEXT], async phone => {
     await pressButton(phone, 'Confirmar');
     await phone.waitUntilIdle();

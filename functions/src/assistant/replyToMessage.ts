@@ -7,11 +7,10 @@ import {
   type AssistantAction,
   type AssistantRequest,
   type AssistantResponse,
-  type RateSnapshot,
   type User,
 } from '@morocota/core';
-import type { Firestore } from 'firebase-admin/firestore';
 import { warn } from 'firebase-functions/logger';
+import { fetchRateSnapshots } from '../alerts/fetchRateSnapshots';
 import { parseCallableData } from '../parseCallableData';
 import type { ServerDependencies } from '../serverDependencies';
 import { consumeMessageQuota } from './consumeMessageQuota';
@@ -42,7 +41,7 @@ export async function replyToMessage(
 
   const [action, snapshots] = await Promise.all([
     extractAction(dependencies, request),
-    readSnapshots(firestore),
+    fetchRateSnapshots(firestore),
   ]);
   const now = getNow();
   const reply =
@@ -73,9 +72,4 @@ async function extractAction(
     warn(`Gemini request failed: ${error}`);
     return null;
   }
-}
-
-async function readSnapshots(firestore: Firestore): Promise<RateSnapshot[]> {
-  const summary = await firestore.doc('rateSummaries/latest').get();
-  return summary.get('snapshots') ?? [];
 }

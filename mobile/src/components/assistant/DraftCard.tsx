@@ -28,6 +28,7 @@ const BADGE_TONES = {
   unsaved: 'neutral',
   pending: 'increase',
   paid: 'increase',
+  rejected: 'decrease',
   deleted: 'neutral',
 } as const;
 
@@ -35,9 +36,6 @@ export default function DraftCard({ status, details, quote, children }: Props) {
   const { t } = useTranslation();
   const { clientLabel, clientPhone, concept } = details;
   const isUnsaved = status === 'unsaved';
-  const detailText = [concept, clientPhone && formatPhone(clientPhone)]
-    .filter(Boolean)
-    .join(' · ');
   return (
     <Card isHighlighted={isUnsaved} style={tw`gap-3`}>
       <View accessible style={tw`gap-1`}>
@@ -67,8 +65,9 @@ export default function DraftCard({ status, details, quote, children }: Props) {
             </View>
           </>
         )}
-        {detailText !== '' && (
-          <StyledText color="secondary">{detailText}</StyledText>
+        {concept !== '' && <StyledText color="secondary">{concept}</StyledText>}
+        {clientPhone !== null && (
+          <StyledText color="secondary">{formatPhone(clientPhone)}</StyledText>
         )}
       </View>
       {children}

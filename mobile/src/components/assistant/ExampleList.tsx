@@ -26,7 +26,7 @@ export default function ExampleList({ onSelect }: Props) {
       contentContainerStyle={tw`grow justify-center gap-2 px-4 py-1`}
     >
       <View style={tw`mb-2 items-center gap-1.5`}>
-        <IconCircle icon={Sparkles} size={56} />
+        <IconCircle icon={Sparkles} />
         <StyledText role="heading" variant="subtitle" align="center">
           {t('assistant.emptyTitle')}
         </StyledText>

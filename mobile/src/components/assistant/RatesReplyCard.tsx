@@ -34,10 +34,10 @@ export default function RatesReplyCard({ reply, onOpenHistory }: Props) {
           <StyledText color="secondary">{t('assistant.gap')}</StyledText>
           <AmountText
             text={formatPercent(gap.gapPct, language)}
-            unit={formatBs(gap.gapBs)}
             color="accent"
-            maxFontSize={28}
+            maxFontSize={26}
           />
+          <StyledText weight="medium">{formatBs(gap.gapBs)}</StyledText>
         </View>
       )}
       {rates.map((rate, index) => (

@@ -7,6 +7,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import MessageField from '../../components/assistant/MessageField';
 import ShortcutChips from '../../components/assistant/ShortcutChips';
 import Banner from '../../components/common/Banner';
@@ -34,6 +35,8 @@ export default function ChatFooter({ chat }: Props) {
     if (!message.ok || !chat.canSend) {
       return;
     }
+    // On a small phone the keyboard would hide the amount of the reply's card.
+    Keyboard.dismiss();
     setText('');
     if (!(await chat.sendText(message.value))) {
       setText(laterText => `${text} ${laterText}`.trim());

@@ -33,7 +33,7 @@ export default function DraftMessage({ message, draft }: Props) {
   const markDraftSaved = useMarkDraftSaved();
   const { rates, now } = useRates();
   const requestId = message.id;
-  const { document: request, isLoaded } = useRequest(requestId);
+  const { document: request, syncStatus, isLoaded } = useRequest(requestId);
   const [isSaving, setIsSaving] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
@@ -57,14 +57,20 @@ export default function DraftMessage({ message, draft }: Props) {
 
   function handleEdit(): void {
     navigation.navigate('NewRequest', {
-      prefill: { ...price, ...details, requestId },
+      prefill: {
+        ...price,
+        ...details,
+        requestId,
+        sourceAmountBs: quote.amountBs,
+      },
     });
   }
 
   // While saving, `request` is the queued write, which the server can still reject.
   if (!isSaving && request !== null) {
+    const status = syncStatus === 'rejected' ? 'rejected' : request.status;
     return (
-      <DraftCard status={request.status} details={request} quote={request}>
+      <DraftCard status={status} details={request} quote={request}>
         <Button
           variant="secondary"
           label={t('assistant.draft.open')}
