@@ -2,7 +2,7 @@ const reactNativePreset = require('@react-native/jest-preset');
 
 // These packages publish ES modules or Flow source, so Babel must transform them.
 const TRANSFORMED_PACKAGES = [
-  '(@react-native[^/]*|@react-navigation|@firebase)/',
+  '(@react-native[^/]*|@react-navigation|@firebase|@notifee)/',
   '(react-native[^/]*|lucide-react-native|firebase|d3-color|uuid)/',
 ];
 
