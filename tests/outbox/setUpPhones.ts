@@ -115,7 +115,7 @@ async function startPhone(account: Account) {
   const network = await startNetworkProxy();
   const storage = createFakeStorage();
   const clock = createFakeClock(NOW);
-  const push = { getToken: async () => 'device-1' };
+  const push = { getToken: async () => 'device-1', setEnabled: async () => {} };
   const firebase = createEmulatorClient({
     authPersistence: inMemoryPersistence,
     appName: randomUUID(),

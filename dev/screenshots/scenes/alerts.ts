@@ -123,7 +123,7 @@ export const scenes: Scene[] = [
         baseline: 952.3126,
         cooldownEndsAt: '2027-01-15T03:40:00.000Z',
       },
-      { source: 'P2P_USDT', baseline: 1124.25, thresholdPct: 0.5 },
+      { source: 'P2P_USDT', baseline: 1120.5, thresholdPct: 0.5 },
     ),
     run: openAlerts,
   },

@@ -72,6 +72,7 @@ export function createSession(settings: SessionSettings): Session {
       const { userId } = lastUserData;
       const keepsOutbox = cause === 'revoked' || cause === 'locked';
       await lastUserData.close();
+      await push.setEnabled(false).catch(logFailure);
       await removeUserKeys(storage, userId, keepsOutbox).catch(logFailure);
       await writeUserId(storage, null).catch(logFailure);
       // After a revocation or a deletion the server has removed the token.

@@ -3,6 +3,7 @@ import NotificationRow from '../../components/alerts/NotificationRow';
 import Banner from '../../components/common/Banner';
 import Card from '../../components/common/Card';
 import Placeholder from '../../components/common/Placeholder';
+import PlaceholderGroup from '../../components/common/PlaceholderGroup';
 import RowGroup from '../../components/common/RowGroup';
 import StyledText from '../../components/common/StyledText';
 import { useOpenTopic } from '../../hooks/alerts/useOpenTopic';
@@ -22,9 +23,11 @@ export default function RecentNotifications() {
         action={{ label: t('common.retry'), onPress: () => refetch() }}
       />
     ) : (
-      <Card style={tw`gap-2`}>
-        <Placeholder style={tw`h-4 w-40`} />
-        <Placeholder style={tw`h-3 w-52`} />
+      <Card>
+        <PlaceholderGroup style={tw`gap-2`}>
+          <Placeholder style={tw`h-4 w-40`} />
+          <Placeholder style={tw`h-3 w-52`} />
+        </PlaceholderGroup>
       </Card>
     );
   }

@@ -36,7 +36,7 @@ export function createInboxPushService(
   async function setEnabled(isEnabled: boolean): Promise<void> {
     await storage.setItem(IS_ENABLED_KEY, String(isEnabled));
     await backgroundScheduler.setEnabled(isEnabled);
-    await pollInForeground();
+    pollInForeground();
   }
 
   async function deliverNewMessages(): Promise<void> {
@@ -67,9 +67,9 @@ export function createInboxPushService(
     return lastPoll;
   }
 
-  async function pollInForeground(): Promise<void> {
+  function pollInForeground(): void {
     if (appState.getStatus() === 'active') {
-      await pollInbox();
+      pollInbox();
     }
   }
 
