@@ -12,6 +12,8 @@ export type SelectProps<Value extends string> = {
   options: Option<Value>[];
   value: Value | null;
   onChange: (value: Value) => void;
+  /** Names the empty selection. */
+  placeholder?: string;
   search?: OptionSearch<Value>;
   isDisabled?: boolean;
 };
@@ -28,6 +30,7 @@ export default function Select<Value extends string>({
   options,
   value,
   onChange,
+  placeholder,
   search,
   isDisabled = false,
   children,
@@ -36,9 +39,9 @@ export default function Select<Value extends string>({
   const isCovered = useContext(CoverContext);
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find(option => option.value === value);
-  const selectionText = [selectedOption?.label, selectedOption?.detail]
-    .join(' ')
-    .trim();
+  const selectionText = selectedOption
+    ? `${selectedOption.label} ${selectedOption.detail ?? ''}`.trim()
+    : placeholder;
 
   function handleOpen(): void {
     Keyboard.dismiss();
@@ -65,9 +68,7 @@ export default function Select<Value extends string>({
         />
       )}
       <Touchable
-        aria-label={
-          selectedOption ? `${label}: ${selectedOption.label}` : label
-        }
+        aria-label={selectionText ? `${label}: ${selectionText}` : label}
         aria-expanded={isOpen}
         disabled={isDisabled}
         onPress={handleOpen}

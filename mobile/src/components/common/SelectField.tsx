@@ -7,17 +7,15 @@ import Select, { type SelectProps } from './Select';
 import StyledText from './StyledText';
 
 type Props<Value extends string> = SelectProps<Value> & {
-  placeholder?: string;
   error?: string | null;
 };
 
 /** A labelled dropdown that matches TextField. */
 export default function SelectField<Value extends string>({
-  placeholder,
   error = null,
   ...selectProps
 }: Props<Value>) {
-  const { label, options, value } = selectProps;
+  const { label, options, value, placeholder } = selectProps;
   const selectedOption = options.find(option => option.value === value);
   return (
     <View style={tw`gap-1.5`}>
