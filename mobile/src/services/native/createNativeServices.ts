@@ -1,3 +1,6 @@
+// React Native's URL accepts any text, so Firebase would take the functions' region for a custom domain.
+import 'react-native-url-polyfill/auto';
+
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import { getReactNativePersistence, type Persistence } from 'firebase/auth';
