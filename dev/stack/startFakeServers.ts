@@ -33,7 +33,6 @@ export type Controls = Pick<
   'setBcvRates' | 'setP2pRate'
 > & {
   getLastEmail: FakeSmtpServer['getLastEmail'];
-  getGeminiRequests: FakeGeminiServer['getRequests'];
   setNextGeminiResponse: FakeGeminiServer['setNextResponse'];
   /** Runs the scheduled handler, which the emulator never calls. */
   ingestRates: () => Promise<void>;
@@ -93,7 +92,6 @@ export async function startFakeServers(
 
   const controls: Controls = {
     getLastEmail: smtp.getLastEmail,
-    getGeminiRequests: gemini.getRequests,
     setNextGeminiResponse: gemini.setNextResponse,
     setBcvRates: rateSource.setBcvRates,
     setP2pRate: rateSource.setP2pRate,
