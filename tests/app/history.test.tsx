@@ -61,7 +61,7 @@ test("tomorrow's rate enters the list at Caracas midnight", async () => {
 
   await app.advanceClock(5 * HOUR_MS);
 
-  expect(screen.getByText('Today, Thu, Feb 11')).toBeOnTheScreen();
+  expect(await screen.findByText('Today, Thu, Feb 11')).toBeOnTheScreen();
 });
 
 test("a card opens its own rate's history", async () => {
@@ -111,9 +111,8 @@ test("a year's list mounts only its first rows", async () => {
   await selectRange('1 year');
   await findChart(/1 year/);
 
-  expect(
-    screen.getAllByText(/^\w{3}, \w{3} \d+(, 2026)?$/).length,
-  ).toBeLessThan(30);
+  const rows = await screen.findAllByText(/^\w{3}, \w{3} \d+(, 2026)?$/);
+  expect(rows.length).toBeLessThan(30);
 });
 
 test('a range that was viewed is available after an offline launch', async () => {

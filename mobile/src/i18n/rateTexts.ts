@@ -7,9 +7,11 @@ import {
   formatRate,
   formatTime,
   getCaracasDay,
+  getHistoryYear,
   HOUR_MS,
   MINUTE_MS,
   RATE_KEYS,
+  type DayStyle,
   type Language,
   type Rate,
   type RateGap,
@@ -23,13 +25,25 @@ export type TextContext = { t: TFunction; language: Language; now: Date };
 /** `Up 0.41%`, for screen readers. */
 export function describeChange(
   changePct: number,
-  t: TFunction,
-  language: Language,
+  { t, language }: TextContext,
 ): string {
   const percent = formatPercent(Math.abs(changePct), language);
   return changePct === 0
     ? t('rates.unchanged')
     : t(changePct > 0 ? 'rates.increased' : 'rates.decreased', { percent });
+}
+
+/** Formats `day`, with its year if that is not the current one. */
+export function describeDay(
+  day: string,
+  style: DayStyle,
+  { t, language, now }: TextContext,
+): string {
+  const text = formatDay(day, style, language);
+  const year = getHistoryYear(day);
+  return year === getHistoryYear(getCaracasDay(now))
+    ? text
+    : t('history.dayWithYear', { day: text, year });
 }
 
 /** `3,50 Bs (9.59%)` */

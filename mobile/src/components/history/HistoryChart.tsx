@@ -5,8 +5,8 @@ import {
   type RatePoint,
 } from '@morocota/core';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { describeDay, type TextContext } from '../../i18n/rateTexts';
 import { tw } from '../../theme';
 import AmountText from '../common/AmountText';
 import Badge from '../common/Badge';
@@ -16,12 +16,11 @@ import ChartAxes from './ChartAxes';
 import { findNearestPoint, getChartGeometry } from './chartGeometry';
 import ScrubArea from './ScrubArea';
 import SeriesPlot from './SeriesPlot';
-import { useDayText } from './useDayText';
 
 type Props = {
   /** Not empty. */
   series: RatePoint[];
-  today: string;
+  context: TextContext;
   isStale: boolean;
   /** Replaces the plot for screen readers. */
   summary: string;
@@ -30,15 +29,14 @@ type Props = {
 /** The chart under a headline, which shows the scrubbed day or else the last one. */
 export default function HistoryChart({
   series,
-  today,
+  context,
   isStale,
   summary,
 }: Props) {
-  const { t } = useTranslation();
   const geometry = useMemo(() => getChartGeometry(series), [series]);
   const [cursorX, setCursorX] = useState<number | null>(null);
   const point = findNearestPoint(geometry.points, cursorX ?? 1);
-  const dayText = useDayText(point.day, 'long', today);
+  const dayText = describeDay(point.day, 'long', context);
 
   // Snapping to a point skips the renders between two points.
   function handleScrub(x: number | null): void {
@@ -54,13 +52,13 @@ export default function HistoryChart({
             unit="Bs"
             style={tw`flex-1`}
           />
-          {isStale && <Badge tone="warning" text={t('common.stale')} />}
+          {isStale && <Badge tone="warning" text={context.t('common.stale')} />}
         </View>
         <View style={tw`min-h-6 flex-row flex-wrap items-center gap-x-2`}>
           <StyledText color="secondary" style={tw`text-[13px]`}>
             {capitalizeText(dayText)}
           </StyledText>
-          <ChangeBadge changePct={getDailyChangePct(point)} />
+          <ChangeBadge changePct={getDailyChangePct(point)} context={context} />
         </View>
       </View>
       <View accessible role="img" aria-label={summary}>

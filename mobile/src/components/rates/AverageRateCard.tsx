@@ -22,7 +22,7 @@ export default function AverageRateCard({
   const { rate, series } = overview;
   return (
     <Card onPress={onPress} style={tw`py-3`}>
-      <RateCardHeader overview={overview} />
+      <RateCardHeader overview={overview} context={context} />
       <View style={tw`flex-row items-center gap-3`}>
         <View style={tw`flex-1 gap-0.5`}>
           <AmountText

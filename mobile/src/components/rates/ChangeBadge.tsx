@@ -1,17 +1,13 @@
 import { formatPercent } from '@morocota/core';
-import { useTranslation } from 'react-i18next';
-import { describeChange } from '../../i18n/rateTexts';
-import { useLanguage } from '../../i18n/useLanguage';
+import { describeChange, type TextContext } from '../../i18n/rateTexts';
 import Badge from '../common/Badge';
 import { getChangeTone } from './getChangeTone';
 
-type Props = { changePct: number | null };
+type Props = { changePct: number | null; context: TextContext };
 
 const PREFIX_BY_TONE = { increase: '▲ ', decrease: '▼ ', neutral: '' };
 
-export default function ChangeBadge({ changePct }: Props) {
-  const { t } = useTranslation();
-  const language = useLanguage();
+export default function ChangeBadge({ changePct, context }: Props) {
   if (changePct === null) {
     return null;
   }
@@ -19,8 +15,11 @@ export default function ChangeBadge({ changePct }: Props) {
   return (
     <Badge
       tone={tone}
-      text={PREFIX_BY_TONE[tone] + formatPercent(Math.abs(changePct), language)}
-      label={describeChange(changePct, t, language)}
+      text={
+        PREFIX_BY_TONE[tone] +
+        formatPercent(Math.abs(changePct), context.language)
+      }
+      label={describeChange(changePct, context)}
     />
   );
 }

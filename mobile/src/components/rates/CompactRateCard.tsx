@@ -20,7 +20,7 @@ export default function CompactRateCard({
   const tone = rate.isStale ? 'neutral' : getChangeTone(changePct);
   return (
     <Card onPress={onPress} style={tw`grow gap-0.5 p-3`}>
-      <RateCardHeader overview={overview} />
+      <RateCardHeader overview={overview} context={context} />
       <AmountText text={formatDecimal(rate.value)} unit="Bs" maxFontSize={24} />
       <Sparkline
         series={series}

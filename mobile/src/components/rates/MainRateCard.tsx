@@ -19,7 +19,7 @@ export default function MainRateCard({
   const { rate, nextRate, series } = overview;
   return (
     <Card isHighlighted onPress={onPress} style={tw`py-3.5`}>
-      <RateCardHeader overview={overview} />
+      <RateCardHeader overview={overview} context={context} />
       <View style={tw`flex-row items-center gap-3`}>
         <AmountText
           text={formatDecimal(rate.value)}

@@ -1,5 +1,5 @@
 import type { RateKey, RatesOverview } from '@morocota/core';
-import type { ComponentType, ReactElement } from 'react';
+import { memo, type ComponentType, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { TextContext } from '../../i18n/rateTexts';
 import { tw } from '../../theme';
@@ -18,7 +18,7 @@ const COMPACT_RATE_KEYS = ['BCV_EUR', 'P2P_USDT'] as const;
 /** Multiplied by the font scale, so large text stacks the compact cards. */
 const MIN_COMPACT_CARD_WIDTH = 132;
 
-export default function RateCardGrid({
+export default memo(function RateCardGrid({
   overviewByKey,
   gap,
   context,
@@ -70,4 +70,4 @@ export default function RateCardGrid({
       )}
     </View>
   );
-}
+});

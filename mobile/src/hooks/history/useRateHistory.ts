@@ -10,9 +10,11 @@ import {
   type RateKey,
   type RatePoint,
 } from '@morocota/core';
-import { useMemo } from 'react';
+import { hashKey } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
 import { fetchYearCloses } from '../../api/rateHistory';
 import { hasLastFetchFailed } from '../hasLastFetchFailed';
+import { useUserData } from '../useAppData';
 import { useCachedQuery } from '../useCachedQuery';
 import { useRates } from '../useRates';
 
@@ -20,7 +22,6 @@ export type RateHistory = {
   status: 'loading' | 'failed' | 'loaded';
   /** Empty unless `status` is `loaded`: a partial range would give wrong statistics. */
   series: RatePoint[];
-  today: string;
   isStale: boolean;
   isOffline: boolean;
   retry: () => Promise<unknown>;
@@ -34,6 +35,7 @@ type YearCloses = {
 };
 
 const NO_CLOSES = createEmptyCloses();
+const NO_POINTS: RatePoint[] = [];
 
 /** Combines the summary's recent closes with at most two `rateHistory` documents. */
 export function useRateHistory(
@@ -45,6 +47,7 @@ export function useRateHistory(
   const [firstYear = null, secondYear = null] = listRangeYears(range, today);
   const first = useYearCloses(firstYear);
   const second = useYearCloses(secondYear);
+  useRestoredYears(today);
 
   const series = useMemo(() => {
     if (!summary || !first.closes || !second.closes) {
@@ -64,8 +67,7 @@ export function useRateHistory(
     hasFailed || (!summary && !isLoading) ? 'failed' : 'loading';
   return {
     status: series ? 'loaded' : missingStatus,
-    series: series ?? [],
-    today,
+    series: series ?? NO_POINTS,
     isStale: rates[rateKey]?.isStale ?? false,
     isOffline: isOffline || hasFailed,
     retry: () => Promise.all([refresh(), first.retry(), second.retry()]),
@@ -75,7 +77,7 @@ export function useRateHistory(
 /** A null `year` is not needed: it has no closes and costs no read. */
 function useYearCloses(year: string | null): YearCloses {
   const query = useCachedQuery({
-    queryKey: ['rateHistory', year],
+    queryKey: getYearQueryKey(year),
     fetchData: connection => fetchYearCloses(connection, String(year)),
     enabled: year !== null,
   });
@@ -85,4 +87,25 @@ function useYearCloses(year: string | null): YearCloses {
     hasFailed,
     retry: async () => hasFailed && query.refetch(),
   };
+}
+
+/** Restores the stored years ahead of use, so a long range opens without a placeholder. */
+function useRestoredYears(today: string): void {
+  const { persister, queryClient } = useUserData();
+  useEffect(() => {
+    listRangeYears('1Y', today).forEach(async year => {
+      const queryKey = getYearQueryKey(year);
+      const closes = await persister.retrieveQuery<ClosesBySource>(
+        hashKey(queryKey),
+      );
+      if (queryClient.getQueryData(queryKey) === undefined) {
+        // `updatedAt: 0` makes the query refetch when a range first needs it.
+        queryClient.setQueryData(queryKey, closes, { updatedAt: 0 });
+      }
+    });
+  }, [persister, queryClient, today]);
+}
+
+function getYearQueryKey(year: string | null): (string | null)[] {
+  return ['rateHistory', year];
 }

@@ -9,13 +9,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import EmptyState from '../../components/common/EmptyState';
 import ChartPlaceholder from '../../components/history/ChartPlaceholder';
 import HistoryChart from '../../components/history/HistoryChart';
 import type { RateHistory } from '../../hooks/history/useRateHistory';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useTextContext } from '../../hooks/rates/useTextContext';
 import { tw } from '../../theme';
 
 type Props = {
@@ -32,8 +31,8 @@ export default function HistoryChartSection({
   history,
   statistics,
 }: Props) {
-  const { t } = useTranslation();
-  const language = useLanguage();
+  const context = useTextContext();
+  const { t, language } = context;
   const navigation = useNavigation();
   const retry = useMutation({ mutationFn: history.retry });
 
@@ -74,7 +73,7 @@ export default function HistoryChartSection({
   return (
     <HistoryChart
       series={history.series}
-      today={history.today}
+      context={context}
       isStale={history.isStale}
       summary={t('history.chartSummary', {
         rateName: t(`common.rateName.${rateKey}`),

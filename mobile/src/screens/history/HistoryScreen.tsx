@@ -4,8 +4,7 @@ import {
   type HistoryRange,
 } from '@morocota/core';
 import BellPlus from 'lucide-react-native/icons/bell-plus';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useDeferredValue, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import OfflineBanner from '../../components/common/OfflineBanner';
 import RoundButton from '../../components/common/RoundButton';
@@ -14,24 +13,28 @@ import CloseRow from '../../components/history/CloseRow';
 import RangeSelector from '../../components/history/RangeSelector';
 import StatisticsRow from '../../components/history/StatisticsRow';
 import { useRateHistory } from '../../hooks/history/useRateHistory';
+import { useTextContext } from '../../hooks/rates/useTextContext';
 import type { StackScreenProps } from '../../navigation/routes';
 import { tw } from '../../theme';
 import StackScreenLayout from '../StackScreenLayout';
 import HistoryChartSection from './HistoryChartSection';
 
-const INITIAL_ROW_COUNT = 6;
+const ROW_BATCH_SIZE = 5;
 /** In viewport heights. The default, 21, would mount most of a year's rows. */
-const RENDER_WINDOW_SIZE = 5;
+const RENDER_WINDOW_SIZE = 3;
 
 export default function HistoryScreen({
   navigation,
   route,
 }: StackScreenProps<'History'>) {
-  const { t } = useTranslation();
+  const context = useTextContext();
+  const { t } = context;
   const { rateKey } = route.params;
   const [range, setRange] = useState<HistoryRange>('30D');
   const history = useRateHistory(rateKey, range);
   const statistics = getSeriesStatistics(history.series);
+  // The chart is drawn first, and the rows follow in an interruptible render.
+  const listedSeries = useDeferredValue(history.series);
 
   const header = (
     <View style={tw`gap-3 pb-1`}>
@@ -72,13 +75,12 @@ export default function HistoryScreen({
         />
       </View>
       <FlatList
-        data={[...history.series].reverse()}
+        data={[...listedSeries].reverse()}
         keyExtractor={point => point.day}
-        renderItem={({ item }) => (
-          <CloseRow point={item} today={history.today} />
-        )}
+        renderItem={({ item }) => <CloseRow point={item} context={context} />}
         ListHeaderComponent={header}
-        initialNumToRender={INITIAL_ROW_COUNT}
+        initialNumToRender={ROW_BATCH_SIZE}
+        maxToRenderPerBatch={ROW_BATCH_SIZE}
         windowSize={RENDER_WINDOW_SIZE}
         contentContainerStyle={tw`px-4 pb-4 pt-1`}
       />

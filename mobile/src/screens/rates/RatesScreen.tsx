@@ -1,11 +1,10 @@
-import { getRatesOverview } from '@morocota/core';
+import { getRatesOverview, type RateKey } from '@morocota/core';
 import Calculator from 'lucide-react-native/icons/calculator';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useCallback, useMemo } from 'react';
 import { RefreshControl, View } from 'react-native';
 import BrandMark from '../../components/common/BrandMark';
 import EmptyState from '../../components/common/EmptyState';
@@ -16,28 +15,31 @@ import RatesPlaceholder from '../../components/rates/RatesPlaceholder';
 import ShortcutButton from '../../components/rates/ShortcutButton';
 import { useSharePaymentDetails } from '../../hooks/paymentProfile/useSharePaymentDetails';
 import { useRateRefresh } from '../../hooks/rates/useRateRefresh';
+import { useTextContext } from '../../hooks/rates/useTextContext';
 import { useRates } from '../../hooks/useRates';
 import { useWhatsApp } from '../../hooks/useWhatsApp';
 import { formatRatesMessage } from '../../i18n/rateTexts';
-import { useLanguage } from '../../i18n/useLanguage';
 import type { TabScreenProps } from '../../navigation/routes';
 import { colors, tw } from '../../theme';
 import VersionNotice from '../profile/VersionNotice';
 import TabScreenLayout from '../TabScreenLayout';
 
 export default function RatesScreen({ navigation }: TabScreenProps<'Rates'>) {
-  const { t } = useTranslation();
-  const language = useLanguage();
+  const context = useTextContext();
+  const { t } = context;
   const { summary, rates, now, isLoading, isOffline } = useRates();
   const { isRefreshing, refresh } = useRateRefresh();
   const { sendText } = useWhatsApp();
   const sharePaymentDetails = useSharePaymentDetails();
-  const context = { t, language, now };
   // An import can create the summary before the first fetch adds a snapshot.
   const overview = useMemo(
     () =>
       summary?.snapshots.length ? getRatesOverview(summary, rates, now) : null,
     [summary, rates, now],
+  );
+  const openHistory = useCallback(
+    (rateKey: RateKey) => navigation.navigate('History', { rateKey }),
+    [navigation],
   );
 
   return (
@@ -59,11 +61,7 @@ export default function RatesScreen({ navigation }: TabScreenProps<'Rates'>) {
         <OfflineBanner message={t('rates.offlineMessage')} />
       )}
       {overview && (
-        <RateCardGrid
-          {...overview}
-          context={context}
-          onSelect={rateKey => navigation.navigate('History', { rateKey })}
-        />
+        <RateCardGrid {...overview} context={context} onSelect={openHistory} />
       )}
       {!overview && isLoading && <RatesPlaceholder />}
       {!overview && !isLoading && (
