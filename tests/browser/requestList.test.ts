@@ -2,13 +2,14 @@ import { clickTab } from '../../dev/browser/clickControl';
 import { dragAcross } from '../../dev/browser/dragAcross';
 import { setUpPhoneHost } from './setUpPhoneHost';
 
-const { launchPhone } = setUpPhoneHost();
+const { openTestPhone } = setUpPhoneHost();
 
 const REQUEST = { clientLabel: 'Ana', amount: 20, rateUsed: 36.5 };
 const MAX_MOUNTED_ROW_COUNT = 80;
 
 async function openList(requests) {
-  const phone = await launchPhone({ language: 'en', account: { requests } });
+  const phone = await openTestPhone({ language: 'en', account: { requests } });
+  await phone.launchApp();
   await clickTab(phone.page, 'Requests');
   return phone;
 }

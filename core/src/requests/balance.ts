@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import {
   convertFromBs,
+  convertToBs,
   roundMoney,
   subtractMoney,
   sumMoney,
@@ -10,7 +11,10 @@ import type { PartialPayment, PaymentRequest, Quote } from './paymentRequest';
 /** One sum in bolívares and in the request's currency. */
 export type Balance = { amountBs: number; amount: number };
 
-type PayableQuote = Quote & Pick<PaymentRequest, 'payments'>;
+type PayableQuote = Pick<
+  PaymentRequest,
+  'amount' | 'amountBs' | 'rateUsed' | 'payments'
+>;
 
 /** Revalues `payment` at `rate`, so a requote keeps its foreign-currency value. */
 export function getCreditedBs(payment: PartialPayment, rate: number): number {
@@ -35,6 +39,15 @@ export function getBalance(request: PayableQuote): Balance {
     subtractMoney(request.amountBs, getTotalCreditedBs(request)),
   );
   return { amountBs, amount: convertFromBs(amountBs, request.rateUsed) };
+}
+
+/** Returns the Bs balance that a requote at `rateUsed` would leave. */
+export function getBalanceBsAtRate(
+  { amount, payments }: PayableQuote,
+  rateUsed: number,
+): number {
+  const amountBs = convertToBs(amount, rateUsed);
+  return getBalance({ amount, amountBs, rateUsed, payments }).amountBs;
 }
 
 /** False once the request is paid, or its partial payments cover it. */

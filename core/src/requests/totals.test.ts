@@ -64,7 +64,7 @@ describe('getRevaluation', () => {
       buildRequest(),
       buildRequest({ amount: 10, rateType: 'P2P', rateUsed: 1100 }),
     ];
-    expect(getRevaluation(requests, rates, now)).toEqual({
+    expect(getRevaluation(requests, rates)).toEqual({
       amountBs: 32000,
       differenceBs: 1984.59,
     });
@@ -72,7 +72,7 @@ describe('getRevaluation', () => {
 
   test('revalues only the balance', () => {
     const requests = [buildRequest({ payments: [buildPayment()] })];
-    expect(getRevaluation(requests, rates, now)).toEqual({
+    expect(getRevaluation(requests, rates)).toEqual({
       amountBs: 9482.21,
       differenceBs: 466.8,
     });
@@ -80,12 +80,12 @@ describe('getRevaluation', () => {
 
   test('is negative after the rate falls', () => {
     const requests = [buildRequest({ rateUsed: 1010 })];
-    expect(getRevaluation(requests, rates, now).differenceBs).toBe(-200);
+    expect(getRevaluation(requests, rates).differenceBs).toBe(-200);
   });
 
   test('is null when one request has no current rate', () => {
     const requests = [buildRequest(), buildRequest({ rateType: 'AVG' })];
-    expect(getRevaluation(requests, rates, now)).toBeNull();
+    expect(getRevaluation(requests, rates)).toBeNull();
   });
 });
 

@@ -1,11 +1,11 @@
 import Big from 'big.js';
 import { roundMoney, subtractMoney, sumMoney } from '../money/arithmetic';
 import type { ForeignCurrency } from '../money/currency';
+import { selectRate } from '../rates/ratePairing';
 import type { CurrentRates } from '../rates/rateTypes';
 import { getCaracasMonthStart } from '../time/caracasTime';
-import { getBalance, type Balance } from './balance';
+import { getBalance, getBalanceBsAtRate, type Balance } from './balance';
 import type { PaymentRequest } from './paymentRequest';
-import { createCurrentQuote } from './quote';
 
 export type Total = {
   amountBs: number;
@@ -28,10 +28,10 @@ export function getOwedTotal(
   requests: PaymentRequest[],
   rates: CurrentRates,
 ): Total {
-  const terms = listPending(requests).map(request => ({
-    ...getBalance(request),
-    currency: request.currency,
-  }));
+  const terms = listPending(requests).map(request => {
+    const { amountBs, amount } = getBalance(request);
+    return { amountBs, amount, currency: request.currency };
+  });
   return sumTerms(terms, rates);
 }
 
@@ -43,6 +43,7 @@ export function getCollectedTotal(
 ): Total {
   return sumTerms(
     requests
+      .filter(request => request.paidAt !== null || request.payments.length > 0)
       .map(request => getCollectedTerm(request, since))
       .filter(term => term.amountBs > 0),
     rates,
@@ -61,19 +62,22 @@ export function getMonthCollectedTotal(
 export function getRevaluation(
   requests: PaymentRequest[],
   rates: CurrentRates,
-  now: Date,
 ): Revaluation | null {
+  const frozenBalancesBs: number[] = [];
   const currentBalancesBs: number[] = [];
   for (const request of listPending(requests)) {
-    const quote = createCurrentQuote(request, rates, now);
-    if (quote === null) {
+    const rate = selectRate(rates, request.currency, request.rateType);
+    if (rate === null) {
       return null;
     }
-    currentBalancesBs.push(getBalance({ ...request, ...quote }).amountBs);
+    frozenBalancesBs.push(getBalance(request).amountBs);
+    currentBalancesBs.push(getBalanceBsAtRate(request, rate.value));
   }
   const amountBs = sumMoney(currentBalancesBs);
-  const owedBs = getOwedTotal(requests, rates).amountBs;
-  return { amountBs, differenceBs: subtractMoney(amountBs, owedBs) };
+  return {
+    amountBs,
+    differenceBs: subtractMoney(amountBs, sumMoney(frozenBalancesBs)),
+  };
 }
 
 /** Counts each partial payment on its date, and the remaining balance on `paidAt`. */

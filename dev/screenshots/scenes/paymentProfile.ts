@@ -33,6 +33,12 @@ export const scenes: Scene[] = [
     run: ({ page }) => openPrompt(page),
   },
   {
+    name: 'loading',
+    account,
+    prepare: ({ network }) => network.intercept('paymentProfiles', 'hang'),
+    run: ({ page }) => openPrompt(page),
+  },
+  {
     name: 'saved',
     account: createMerchant(),
     run: ({ page }) => pressButtons(page, 'Perfil', /pago móvil/),

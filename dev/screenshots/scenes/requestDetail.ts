@@ -65,6 +65,23 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'leave-payment',
+    account,
+    run: async phone => {
+      await createRun('Registrar abono')(phone);
+      await fillField(phone.page, 'Monto del abono', '500');
+      await phone.page.keyboard.press('Escape');
+    },
+  },
+  {
+    name: 'discard',
+    account,
+    run: async phone => {
+      phone.network.intercept(':commit', 'deny');
+      await createRun('Marcar pagado', 'Descartar')(phone);
+    },
+  },
+  {
     name: 'reminder',
     account: createMerchant(OLDER_REQUEST, {
       ...OLDER_REQUEST,

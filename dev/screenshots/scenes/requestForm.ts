@@ -66,6 +66,16 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'from-calculator',
+    account,
+    run: async ({ page }) => {
+      await clickTab(page, 'Calculadora');
+      await pressButtons(page, /^Invertir/);
+      await fillField(page, 'Monto', '5000');
+      await pressButtons(page, 'Cobrar');
+    },
+  },
+  {
     name: 'leave',
     account,
     run: async ({ page }) => {

@@ -130,6 +130,18 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'refresh-failed',
+    account,
+    run: async ({ page, network, waitUntilIdle, terminateApp, launchApp }) => {
+      await openRequests(page);
+      await waitUntilIdle();
+      await terminateApp();
+      network.intercept(':runQuery', 'fail');
+      await launchApp();
+      await openRequests(page);
+    },
+  },
+  {
     name: 'search',
     account: createMerchant(
       OLDER_REQUEST,

@@ -34,11 +34,19 @@ export function buildEditMutation(
   return buildUpdate(requestId, { fields: { ...details, ...quote } });
 }
 
+/** Rejected if another device has changed the price, which `quote` would revert. */
 export function buildRequoteMutation(
   requestId: string,
   quote: Quote,
 ): Mutation {
-  return buildUpdate(requestId, { fields: quote });
+  const { amount, currency, rateType } = quote;
+  return {
+    ...buildUpdate(requestId, { fields: quote }),
+    precondition: {
+      expectedFields: { amount, currency, rateType },
+      onConflict: 'reject',
+    },
+  };
 }
 
 export function buildMarkPaidMutation(
@@ -64,17 +72,36 @@ export function buildRecordSendMutation(
   });
 }
 
-/** A payment that covers the balance also marks the request paid. */
+/**
+ * A payment that covers the balance also marks the request paid, unless another
+ * device has changed that balance. `payment` is at the request's current rate.
+ */
 export function buildAddPaymentMutation(
   request: PaymentRequest,
   payment: PartialPayment,
 ): Mutation {
-  return buildUpdate(request.id, {
-    arrayAppends: { payments: payment },
-    fields: coversBalance(request, payment.amountBs)
-      ? { status: 'paid', paidAt: payment.paidAt }
-      : {},
-  });
+  const { id, amountBs, payments } = request;
+  if (!coversBalance(request, payment.amountBs)) {
+    return buildAppendPaymentMutation(id, payment);
+  }
+  return {
+    ...buildUpdate(id, {
+      arrayAppends: { payments: payment },
+      fields: { status: 'paid', paidAt: payment.paidAt },
+    }),
+    precondition: {
+      expectedFields: { amountBs, payments },
+      onConflict: 'omitFields',
+    },
+  };
+}
+
+/** Leaves the status unchanged. */
+export function buildAppendPaymentMutation(
+  requestId: string,
+  payment: PartialPayment,
+): Mutation {
+  return buildUpdate(requestId, { arrayAppends: { payments: payment } });
 }
 
 export function buildRemovePaymentMutation(

@@ -16,16 +16,26 @@ export type OwnedDocumentsResult<Data> = ReadStatus &
     documents: OwnedDocument<Data>[];
   };
 
+export type ListOptions = {
+  /** Fetches only if the list has never been stored, which saves reads. */
+  isCacheSufficient?: boolean;
+};
+
 /** The user's documents that match `query`, cached, with pending writes applied. */
 export function useOwnedDocuments<Data>(
   query: ListQuery,
+  { isCacheSufficient = false }: ListOptions = {},
 ): OwnedDocumentsResult<Data> {
   const { collection, filters, name = DEFAULT_LIST_NAME } = query;
   const { documents, syncStatuses, isRestored, lists } =
     useCollection(collection);
-  const listQuery = createListQuery(useUserData(), query);
+  const isLoaded = name in lists;
+  const listQuery = {
+    ...createListQuery(useUserData(), query),
+    enabled: !isCacheSufficient || (isRestored && !isLoaded),
+  };
   return {
-    ...useReadStatus(listQuery, isRestored, name in lists),
+    ...useReadStatus(listQuery, isRestored, isLoaded),
     documents: useMatchingDocuments<Data>(documents, filters),
     syncStatuses,
   };

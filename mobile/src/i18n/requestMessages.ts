@@ -1,7 +1,7 @@
 import {
   formatBs,
   formatCompactMoney,
-  formatDay,
+  formatNumericDay,
   formatPlainNationalId,
   getBalance,
   getCaracasDay,
@@ -101,7 +101,7 @@ function listReminderLines(requests: PaymentRequest[], t: TFunction): string[] {
 }
 
 function formatReminderLine(request: PaymentRequest, t: TFunction): string {
-  const day = formatDay(getCaracasDay(request.createdAt), 'numeric', 'es');
+  const day = formatNumericDay(getCaracasDay(request.createdAt));
   const subject = normalizeText(`${day} ${request.concept}`);
   const balance = formatBalance(request);
   return request.payments.length === 0

@@ -228,3 +228,18 @@ describe('leaving', () => {
     expect(await screen.findByText('No requests yet')).toBeVisible();
   });
 });
+
+test('the client suggestions do not fetch the paid requests again after a restart', async () => {
+  const app = await launchWithRequests({
+    ...ANA_REQUEST,
+    paidAt: getPastInstant(1),
+  });
+  await app.restart();
+  const queryCount = app.network.getRequests('GREATER_THAN_OR_EQUAL').length;
+
+  await pressButton('Request');
+  await screen.findByRole('button', { name: 'Ana' });
+
+  expect(queryCount).toBe(1);
+  expect(app.network.getRequests('GREATER_THAN_OR_EQUAL')).toHaveLength(1);
+});

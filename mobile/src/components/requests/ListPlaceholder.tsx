@@ -1,19 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { tw } from '../../theme';
 import Placeholder from '../common/Placeholder';
+import PlaceholderGroup from '../common/PlaceholderGroup';
 
 const ROW_INDEXES = [0, 1, 2, 3];
 
 export default function ListPlaceholder() {
-  const { t } = useTranslation();
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      style={tw`px-4`}
-    >
+    <PlaceholderGroup style={tw`px-4`}>
       {ROW_INDEXES.map(index => (
         <View key={index} style={tw`h-17 flex-row items-center gap-3`}>
           <Placeholder style={tw`h-10 w-10 rounded-full`} />
@@ -24,6 +18,6 @@ export default function ListPlaceholder() {
           <Placeholder style={tw`h-4 w-22`} />
         </View>
       ))}
-    </View>
+    </PlaceholderGroup>
   );
 }

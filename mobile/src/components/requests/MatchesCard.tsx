@@ -47,7 +47,7 @@ export default function MatchesCard({
       <StyledText color="secondary" aria-live="polite">
         {t('requests.list.matchCount', { count: matches.length })}
       </StyledText>
-      <View style={tw`flex-row gap-2`}>
+      <View style={tw`flex-row flex-wrap gap-2`}>
         {listPending(matches).length > 0 &&
           renderTotal(t('requests.list.owed'), getOwedTotal(matches, rates))}
         {collected.amountBs > 0 &&

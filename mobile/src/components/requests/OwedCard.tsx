@@ -56,7 +56,7 @@ function OwedCard({ requests, rates, now }: Props) {
         />
         <StyledText color="secondary">{subtitle}</StyledText>
       </View>
-      <View style={tw`flex-row gap-2`}>
+      <View style={tw`flex-row flex-wrap gap-2`}>
         <FigureTile
           label={t('requests.list.collectedIn', {
             month: formatDay(getCaracasDay(now), 'month', language),
@@ -66,7 +66,7 @@ function OwedCard({ requests, rates, now }: Props) {
         />
         <FigureTile
           label={t('requests.list.atCurrentRate')}
-          {...describeRevaluation(getRevaluation(requests, rates, now), t)}
+          {...describeRevaluation(getRevaluation(requests, rates), t)}
         />
       </View>
     </Card>
@@ -86,9 +86,7 @@ function describeRevaluation(
   return {
     value: formatSignedMoney(revaluation.differenceBs, 'VES'),
     color: 'accent',
-    caption: t('requests.list.revaluedTotal', {
-      amountBs: formatBs(revaluation.amountBs),
-    }),
+    caption: `= ${formatBs(revaluation.amountBs)}`,
   };
 }
 

@@ -5,6 +5,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import Button from '../common/Button';
 import ButtonRow from '../common/ButtonRow';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 type Props = {
   request: PaymentRequest;
@@ -22,6 +23,7 @@ export default function RequestFooter({
   onDone,
 }: Props) {
   const { t } = useTranslation();
+  const isNarrowScreen = useIsNarrowScreen();
   // Reopen is not where Mark paid was, so a double tap cannot undo it.
   if (request.status === 'paid') {
     return (
@@ -47,7 +49,7 @@ export default function RequestFooter({
         onPress={onSend}
       />
       <Button
-        icon={Check}
+        icon={isNarrowScreen ? undefined : Check}
         label={t('requests.markPaid')}
         onPress={onToggleStatus}
       />

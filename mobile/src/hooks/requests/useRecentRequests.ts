@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { REQUESTS_COLLECTION } from '../../api/requestMutations';
 import { useNow } from '../useNow';
 import type { SyncStatus } from '../useOutbox';
-import { useOwnedDocuments } from '../useOwnedDocuments';
+import { useOwnedDocuments, type ListOptions } from '../useOwnedDocuments';
 import type { ReadStatus } from '../useReadStatus';
 import { usePendingRequests } from './usePendingRequests';
 
@@ -13,13 +13,18 @@ type RecentRequests = ReadStatus & {
 };
 
 /** Every pending request and the recently paid ones: the set that works offline. */
-export function useRecentRequests(): RecentRequests {
+export function useRecentRequests(
+  paidListOptions?: ListOptions,
+): RecentRequests {
   const pending = usePendingRequests();
-  const paid = useOwnedDocuments<PaymentRequest>({
-    collection: REQUESTS_COLLECTION,
-    name: 'recentlyPaid',
-    filters: [['paidAt', '>=', getRecentPeriodStart(useNow())]],
-  });
+  const paid = useOwnedDocuments<PaymentRequest>(
+    {
+      collection: REQUESTS_COLLECTION,
+      name: 'recentlyPaid',
+      filters: [['paidAt', '>=', getRecentPeriodStart(useNow())]],
+    },
+    paidListOptions,
+  );
   const requests = useMemo(
     () => [...pending.documents, ...paid.documents],
     [pending.documents, paid.documents],

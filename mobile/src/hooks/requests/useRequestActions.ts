@@ -2,7 +2,7 @@ import type { PartialPayment, PaymentRequest } from '@morocota/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  buildAddPaymentMutation,
+  buildAppendPaymentMutation,
   buildDeleteMutation,
   buildMarkPaidMutation,
   buildRemovePaymentMutation,
@@ -51,15 +51,12 @@ export function useRequestActions(): RequestActions {
       },
 
       removePayment(request, payment) {
-        const payments = request.payments.filter(({ id }) => id !== payment.id);
         return enqueueMutation(
           buildRemovePaymentMutation(request.id, payment),
           {
             message: t('requests.detail.payment.removed'),
             onUndo: () =>
-              enqueueMutation(
-                buildAddPaymentMutation({ ...request, payments }, payment),
-              ),
+              enqueueMutation(buildAppendPaymentMutation(request.id, payment)),
           },
         );
       },

@@ -18,15 +18,15 @@ export function useSendRequests(): SendRequests {
   const { sendText } = useWhatsApp();
   const enqueueMutation = useEnqueueMutation();
 
-  return async (requests, details) => {
+  return (requests, details) => {
     const text = formatRequestMessage(requests, details, t);
-    if (await sendText(text, requests[0]?.clientPhone ?? null)) {
-      const sentAt = clock.getNow().toISOString();
-      await Promise.all(
+    const sentAt = clock.getNow().toISOString();
+    return sendText(text, requests[0]?.clientPhone ?? null, () =>
+      Promise.all(
         requests.map(({ id }) =>
           enqueueMutation(buildRecordSendMutation(id, sentAt)),
         ),
-      );
-    }
+      ),
+    );
   };
 }

@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import Banner from '../../components/common/Banner';
 import Button from '../../components/common/Button';
 import Placeholder from '../../components/common/Placeholder';
+import PlaceholderGroup from '../../components/common/PlaceholderGroup';
 import StyledText from '../../components/common/StyledText';
 import { useToast } from '../../components/common/toastContext';
 import { hasVisibleError } from '../../components/forms/errorVisibility';
@@ -107,7 +108,11 @@ export default function PaymentProfileScreen({
         <Banner tone="warning" message={t('paymentProfile.loadFailed')} />
       )}
       {isLoading ? (
-        <Placeholder style={tw`h-60`} />
+        <PlaceholderGroup style={tw`gap-9 pt-6`}>
+          <Placeholder style={tw`h-12`} />
+          <Placeholder style={tw`h-12`} />
+          <Placeholder style={tw`h-12`} />
+        </PlaceholderGroup>
       ) : (
         <PaymentProfileFields form={form} />
       )}

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileX from 'lucide-react-native/icons/file-x';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import EmptyState from '../../components/common/EmptyState';
 import Placeholder from '../../components/common/Placeholder';
+import PlaceholderGroup from '../../components/common/PlaceholderGroup';
 import type { ReadStatus } from '../../hooks/useReadStatus';
 import { tw } from '../../theme';
 
@@ -16,16 +16,11 @@ export default function MissingRequestState({ status }: Props) {
   const navigation = useNavigation();
   if (status.isLoading) {
     return (
-      <View
-        accessible
-        role="progressbar"
-        aria-label={t('common.loading')}
-        style={tw`items-center gap-3`}
-      >
+      <PlaceholderGroup style={tw`items-center gap-3`}>
         <Placeholder style={tw`h-5 w-20`} />
         <Placeholder style={tw`h-11 w-56`} />
         <Placeholder style={tw`mt-4 h-56 w-full`} />
-      </View>
+      </PlaceholderGroup>
     );
   }
   return status.isLoaded ? (

@@ -24,7 +24,7 @@ import StyledText from '../../components/common/StyledText';
 import TextField from '../../components/common/TextField';
 import { useToast } from '../../components/common/toastContext';
 import { hasVisibleError } from '../../components/forms/errorVisibility';
-import LeaveFormSheet from '../../components/forms/LeaveFormSheet';
+import LeavePrompt from '../../components/forms/LeavePrompt';
 import SaveErrorBanner from '../../components/forms/SaveErrorBanner';
 import { useFormField } from '../../components/forms/useFormField';
 import FigureTile from '../../components/requests/FigureTile';
@@ -82,24 +82,31 @@ export default function PaymentSheet({ request: liveRequest, onClose }: Props) {
       title={t('requests.detail.payment.add')}
       onClose={hasInput ? () => setIsConfirmingClose(true) : onClose}
       footer={
-        <>
-          <SaveErrorBanner message={submission.errorMessage} />
-          <ButtonRow>
-            <Button
-              variant="secondary"
-              label={t('common.dismiss')}
-              onPress={onClose}
-            />
-            <Button
-              label={t('requests.detail.payment.save')}
-              isDisabled={hasVisibleError(form.formState)}
-              isBusy={submission.activeName !== null}
-              onPress={() =>
-                submission.runAction('save', form.handleSubmit(savePayment))
-              }
-            />
-          </ButtonRow>
-        </>
+        isConfirmingClose ? (
+          <LeavePrompt
+            onStay={() => setIsConfirmingClose(false)}
+            onLeave={onClose}
+          />
+        ) : (
+          <>
+            <SaveErrorBanner message={submission.errorMessage} />
+            <ButtonRow>
+              <Button
+                variant="secondary"
+                label={t('common.dismiss')}
+                onPress={onClose}
+              />
+              <Button
+                label={t('requests.detail.payment.save')}
+                isDisabled={hasVisibleError(form.formState)}
+                isBusy={submission.activeName !== null}
+                onPress={() =>
+                  submission.runAction('save', form.handleSubmit(savePayment))
+                }
+              />
+            </ButtonRow>
+          </>
+        )
       }
     >
       <AmountField
@@ -115,7 +122,7 @@ export default function PaymentSheet({ request: liveRequest, onClose }: Props) {
           />
         }
       />
-      <View style={tw`flex-row gap-2`}>
+      <View style={tw`flex-row flex-wrap gap-2`}>
         <FigureTile
           label={t('requests.detail.payment.currentBalance')}
           value={formatBs(balance.amountBs)}
@@ -145,11 +152,6 @@ export default function PaymentSheet({ request: liveRequest, onClose }: Props) {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="done"
-      />
-      <LeaveFormSheet
-        isVisible={isConfirmingClose}
-        onLeave={onClose}
-        onClose={() => setIsConfirmingClose(false)}
       />
     </BottomSheet>
   );

@@ -1,6 +1,6 @@
 import {
   createCurrentQuote,
-  getBalance,
+  getBalanceBsAtRate,
   isCollectible,
   isQuoteOutdated,
   type PaymentRequest,
@@ -100,7 +100,7 @@ export default function RequestDetail({ request, isSyncPending }: Props) {
       {isOutdated && (
         <OlderRateNotice
           currentBalanceBs={
-            currentQuote && getBalance({ ...request, ...currentQuote }).amountBs
+            currentQuote && getBalanceBsAtRate(request, currentQuote.rateUsed)
           }
           onRequote={handleRequote}
         />

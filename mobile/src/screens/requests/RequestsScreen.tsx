@@ -4,12 +4,11 @@ import {
   type PaymentRequest,
   type RequestFilter,
 } from '@morocota/core';
-import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, RefreshControl } from 'react-native';
-import Button from '../../components/common/Button';
 import DeleteRequestSheet from '../../components/requests/DeleteRequestSheet';
+import NewRequestButton from '../../components/requests/NewRequestButton';
 import OlderRequestsFooter from '../../components/requests/OlderRequestsFooter';
 import RequestRow from '../../components/requests/RequestRow';
 import { useSubmission } from '../../hooks/forms/useSubmission';
@@ -25,6 +24,8 @@ import ListHeader from './ListHeader';
 
 // In screen heights, the visible one included.
 const RENDER_WINDOW_SIZE = 5;
+// A swipeable row is slow to mount, and about five fit under the overview card.
+const RENDER_BATCH_SIZE = 6;
 
 export default function RequestsScreen({
   navigation,
@@ -75,6 +76,8 @@ export default function RequestsScreen({
           />
         )}
         windowSize={RENDER_WINDOW_SIZE}
+        initialNumToRender={RENDER_BATCH_SIZE}
+        maxToRenderPerBatch={RENDER_BATCH_SIZE}
         // Clipping detaches the header on Android, which blurs its search field.
         removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
@@ -122,12 +125,7 @@ export default function RequestsScreen({
         }
       />
       {query === null && !isCreateInEmptyState && (
-        <Button
-          icon={Plus}
-          label={t('requests.list.newRequest')}
-          onPress={handleCreate}
-          style={tw`absolute bottom-3 right-4 rounded-full px-5`}
-        />
+        <NewRequestButton onPress={handleCreate} />
       )}
       {requestToDelete !== null && (
         <DeleteRequestSheet

@@ -111,7 +111,7 @@ export default function RequoteSheet({
           ? t('requests.detail.requote.unchangedMessage', { amount })
           : t('requests.detail.requote.message', { amount })}
       </StyledText>
-      <View style={tw`flex-row gap-1.5`}>
+      <View style={tw`flex-row flex-wrap gap-1.5`}>
         <FigureTile
           label={t('requests.detail.requote.before', {
             rate: formatRate(openedRequest.rateUsed),

@@ -9,6 +9,7 @@ import type { ListQuery } from './collectionCache';
 export type RefreshQuery = {
   queryKey: QueryKey;
   queryFn: () => Promise<null>;
+  enabled?: boolean;
 };
 
 export function createDocumentQuery(
