@@ -5,6 +5,7 @@ import { createFirebaseClient } from '../../api/firebaseClient';
 jest.mock('@notifee/react-native', () => ({
   onForegroundEvent: jest.fn(),
   onBackgroundEvent: jest.fn(),
+  cancelDisplayedNotifications: jest.fn(),
 }));
 jest.mock('@react-native-async-storage/async-storage', () => ({
   createAsyncStorage: require('../../../../dev/fakes/createFakeStorage')
@@ -26,6 +27,8 @@ jest.mock('react-native-keychain', () => ({
   ERROR_CODE: {},
 }));
 NativeModules.SettingsManager = { getConstants: () => ({ settings: {} }) };
+// The system clock's timer would outlive the test.
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
 
 test("a callable is sent to its region under React Native's URL class", async () => {
   // eslint-disable-next-line @react-native/no-deep-imports -- URL has no top-level export.

@@ -1,6 +1,5 @@
+import { MINUTE_MS } from '@morocota/core';
 import type { AppStateService, Clock } from '../services';
-
-const MINUTE_MS = 60_000;
 
 export function createSystemClock(appState: AppStateService): Clock {
   return {
