@@ -6,7 +6,7 @@ import {
   waitUntilAbsent,
 } from '../support/interactions';
 import { launchApp } from '../support/launchApp';
-import { readUserDocuments } from '../support/server';
+import { firestore, readUserDocuments } from '../support/server';
 
 const ACCOUNT = { quickAmounts: [{ amount: 7300, currency: 'VES' }] };
 
@@ -105,4 +105,23 @@ test('two devices that save into one position keep both amounts', async () => {
   await offlineApp.setIsOnline(true);
 
   await waitUntilServerHas(offlineApp, [25, 15]);
+});
+
+test('an offline delete keeps the amount that another device saved in that position', async () => {
+  const offlineApp = await openCalculator({ account: ACCOUNT });
+  const chip = await screen.findByRole('button', { name: '7.300 Bs' });
+  await offlineApp.setIsOnline(false);
+  fireEvent(chip, 'longPress');
+  await waitUntilAbsent('7.300 Bs');
+  const { userId } = offlineApp.account;
+  await firestore
+    .doc(`quickAmounts/${userId}_0`)
+    .update({ amount: 25, currency: 'USD' });
+
+  await offlineApp.setIsOnline(true);
+
+  expect(
+    await screen.findByRole('button', { name: '25 USD' }),
+  ).toBeOnTheScreen();
+  await waitUntilServerHas(offlineApp, [25]);
 });

@@ -201,6 +201,26 @@ describe('full storage', () => {
     expect(phone.network.getRequests(':commit')).toEqual([]);
   });
 
+  test('that fits the outbox but not the cache does not block later writes', async () => {
+    const { phone, requestId } = await startWithRequest();
+    const { setItem } = phone.storage;
+    phone.storage.setItem = (key, value) =>
+      key.includes('documents/')
+        ? Promise.reject(new Error('Storage is full.'))
+        : setItem(key, value);
+    await phone.enqueueOffline(
+      buildRecordSendMutation(requestId, NOW),
+      buildMarkPaidMutation(requestId, NOW),
+    );
+
+    await phone.synchronize();
+
+    expect(await readRequest(requestId)).toMatchObject({
+      sentCount: 1,
+      status: 'paid',
+    });
+  });
+
   test('after a commit counts a send once', async () => {
     const { phone, requestId } = await startWithRequest();
     await phone.enqueueOffline(buildRecordSendMutation(requestId, NOW));

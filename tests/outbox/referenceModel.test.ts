@@ -1,7 +1,9 @@
+import { getBalance } from '@morocota/core';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import {
   buildAddPaymentMutation,
+  buildAppendPaymentMutation,
   buildCreateMutation,
   buildDeleteMutation,
   buildEditMutation,
@@ -12,7 +14,7 @@ import {
   buildRequoteMutation,
 } from '../../mobile/src/api/requestMutations';
 import { buildPayment, buildRequest } from '../fixtures/requestFixtures';
-import { NOW, setUpPhones, type Phone } from './setUpPhones';
+import { buildQuote, NOW, setUpPhones, type Phone } from './setUpPhones';
 
 const { seedAccount, addPhone, closePhones, readDocuments } = setUpPhones();
 
@@ -41,18 +43,43 @@ const USER_ACTIONS = {
     if (request.status === 'paid') {
       return null;
     }
-    const quote = { rateUsed: 1000 + value, amountBs: 20 * (1000 + value) };
+    const quote = buildQuote(request.amount, 1000 + value);
     Object.assign(request, quote);
     return buildRequoteMutation(request.id, quote);
+  },
+  editPrice(request, value) {
+    if (request.status === 'paid') {
+      return null;
+    }
+    const quote = buildQuote(20 + value, request.rateUsed);
+    Object.assign(request, quote);
+    return buildEditMutation(request.id, {}, quote);
+  },
+  settleBalance(request) {
+    const { amountBs } = getBalance(request);
+    if (request.status === 'paid' || amountBs === 0) {
+      return null;
+    }
+    const payment = buildPayment({
+      id: randomUUID(),
+      amountBs,
+      rateUsed: request.rateUsed,
+    });
+    const mutation = buildAddPaymentMutation(request, payment);
+    Object.assign(request, {
+      status: 'paid',
+      paidAt: payment.paidAt,
+      payments: [...request.payments, payment],
+    });
+    return mutation;
   },
   addPayment(request, value) {
     if (request.status === 'paid') {
       return null;
     }
     const payment = buildPayment({ id: randomUUID(), amountBs: 1 + value });
-    const mutation = buildAddPaymentMutation(request, payment);
     request.payments.push(payment);
-    return mutation;
+    return buildAppendPaymentMutation(request.id, payment);
   },
   removePayment(request, value) {
     if (request.status === 'paid' || request.payments.length === 0) {

@@ -1,3 +1,4 @@
+import { createQuote } from '@morocota/core';
 import { deleteApp as deleteAdminApp } from 'firebase-admin/app';
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
@@ -98,6 +99,16 @@ export function buildNewRequestMutation(userId: string, overrides = {}) {
     ...overrides,
   });
   return buildCreateMutation(id, fields);
+}
+
+/** A BCV quote for `amount` USD. */
+export function buildQuote(amount: number, rateValue: number) {
+  const price = { amount, currency: 'USD', rateType: 'BCV' };
+  return createQuote(
+    price,
+    { value: rateValue, valueDate: '2027-01-11' },
+    new Date(NOW),
+  );
 }
 
 export async function waitUntil(isDone: () => boolean | Promise<boolean>) {

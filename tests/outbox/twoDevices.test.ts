@@ -7,10 +7,12 @@ import {
   buildRecordSendMutation,
   buildRemovePaymentMutation,
   buildReopenMutation,
+  buildRequoteMutation,
 } from '../../mobile/src/api/requestMutations';
 import { buildPayment } from '../fixtures/requestFixtures';
 import {
   buildNewRequestMutation,
+  buildQuote,
   NOW,
   setUpPhones,
   waitUntil,
@@ -175,6 +177,66 @@ describe('partial payments', () => {
     await phone.synchronize();
 
     expect((await readRequest(requestId)).payments).toEqual([second]);
+  });
+});
+
+describe('a write from an outdated balance', () => {
+  const settlingPayment = buildPayment({ id: 'settling', amountBs: 19015.41 });
+
+  test('that requotes is rejected, and keeps the new amount', async () => {
+    const { phone, otherPhone, requestId } = await startTwoPhones();
+    await phone.enqueueOffline(
+      buildRequoteMutation(requestId, buildQuote(20, 1000)),
+    );
+    await send(
+      otherPhone,
+      buildEditMutation(requestId, {}, buildQuote(50, 950.7704)),
+    );
+
+    await phone.synchronize();
+
+    expect((await readRequest(requestId)).amount).toBe(50);
+    expect(phone.getSyncStatus(requestId)).toBe('rejected');
+  });
+
+  test('that settles a since raised amount keeps the payment and stays pending', async () => {
+    const { phone, otherPhone, requestId } = await startTwoPhones();
+    await phone.enqueueOffline(
+      buildAddPaymentMutation(phone.getRequest(requestId), settlingPayment),
+    );
+    await send(
+      otherPhone,
+      buildEditMutation(requestId, {}, buildQuote(50, 950.7704)),
+    );
+
+    await phone.synchronize();
+
+    expect(await readRequest(requestId)).toMatchObject({
+      status: 'pending',
+      payments: [settlingPayment],
+    });
+    await waitUntil(() => phone.getRequest(requestId).status === 'pending');
+  });
+
+  test('that counts on a since removed payment stays pending', async () => {
+    const { phone, otherPhone, requestId } = await startTwoPhones();
+    const first = buildPayment({ id: 'first', amountBs: 10000 });
+    const rest = buildPayment({ id: 'rest', amountBs: 9015.41 });
+    await send(
+      phone,
+      buildAddPaymentMutation(phone.getRequest(requestId), first),
+    );
+    await phone.enqueueOffline(
+      buildAddPaymentMutation(phone.getRequest(requestId), rest),
+    );
+    await send(otherPhone, buildRemovePaymentMutation(requestId, first));
+
+    await phone.synchronize();
+
+    expect(await readRequest(requestId)).toMatchObject({
+      status: 'pending',
+      payments: [rest],
+    });
   });
 });
 

@@ -9,6 +9,7 @@ import {
   type Firestore,
 } from 'firebase/firestore/lite';
 import { toApiError, type ApiErrorCode } from './apiError';
+import { areValuesEqual } from './areValuesEqual';
 import { fetchDocument, type Fields } from './documents';
 import type { UserConnection } from './userConnection';
 
@@ -24,10 +25,18 @@ export type DocumentChanges = {
   arrayRemovals?: Fields;
 };
 
+/** For a write that is right only if no other device has changed the document. */
+export type Precondition = {
+  expectedFields: Fields;
+  /** `omitFields` sends the rest of an update, without its `fields`. */
+  onConflict: 'reject' | 'omitFields';
+};
+
 /** A write to one document, as JSON. `fields` never contains `id`. */
 export type Mutation = DocumentTarget & {
   /** A fixed ID makes every repetition of the mutation a no-op. */
   id?: string;
+  precondition?: Precondition;
 } & (
     | { type: 'create' | 'set'; fields: Fields }
     | ({ type: 'update' } & DocumentChanges)
@@ -60,25 +69,63 @@ export async function commitMutation(
   const { userId } = connection;
   const receiptPath = `appliedMutations/${userId}_${mutationId}`;
   const expiresAt = new Date(now.getTime() + RECEIPT_LIFETIME_MS);
-  try {
-    await connection.run(firestore =>
-      createBatch(firestore, mutation)
-        .set(doc(firestore, receiptPath), { userId, expiresAt })
-        .commit(),
-    );
+  const checkedMutation = await checkPrecondition(connection, mutation);
+  const cause =
+    checkedMutation === null
+      ? 'permission-denied'
+      : await getRejectionCause(
+          connection.run(firestore =>
+            createBatch(firestore, checkedMutation)
+              .set(doc(firestore, receiptPath), { userId, expiresAt })
+              .commit(),
+          ),
+        );
+  // A replay is refused too, because its receipt exists.
+  if (
+    cause === null ||
+    (await fetchDocument(connection, receiptPath)) !== null
+  ) {
     return { status: 'applied' };
+  }
+  const isDeleted = await isTargetDeleted(connection, mutation, cause);
+  return { status: 'rejected', cause: isDeleted ? 'not-found' : cause };
+}
+
+/** Returns the mutation to send, or null if a conflict rejects it. */
+async function checkPrecondition(
+  connection: UserConnection,
+  mutation: Mutation,
+): Promise<Mutation | null> {
+  if (mutation.precondition === undefined) {
+    return mutation;
+  }
+  const { expectedFields, onConflict } = mutation.precondition;
+  const document = await fetchDocument<Fields>(connection, getPath(mutation));
+  const hasConflict =
+    document !== null &&
+    !areValuesEqual(document, { ...document, ...expectedFields });
+  if (!hasConflict) {
+    return mutation;
+  }
+  return onConflict === 'omitFields' && mutation.type === 'update'
+    ? { ...mutation, fields: {} }
+    : null;
+}
+
+/** Resolves null if `commit` succeeds, and rethrows an error that is no rejection. */
+async function getRejectionCause(
+  commit: Promise<void>,
+): Promise<RejectionCause | null> {
+  try {
+    await commit;
+    return null;
   } catch (error) {
     const { code } = toApiError(error);
     const cause = REJECTION_CAUSES.find(candidate => candidate === code);
     if (cause === undefined) {
       throw error;
     }
-    // The rules deny a replay too, because its receipt exists.
-    if ((await fetchDocument(connection, receiptPath)) !== null) {
-      return { status: 'applied' };
-    }
-    const isDeleted = await isTargetDeleted(connection, mutation, cause);
-    return { status: 'rejected', cause: isDeleted ? 'not-found' : cause };
+    return cause;
   }
 }
 

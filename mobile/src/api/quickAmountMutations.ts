@@ -3,7 +3,9 @@ import type { DocumentTarget, Mutation } from './mutations';
 
 export const QUICK_AMOUNTS_COLLECTION = 'quickAmounts';
 
-export function createQuickAmountMutation(quickAmount: QuickAmount): Mutation {
+export function buildSaveQuickAmountMutation(
+  quickAmount: QuickAmount,
+): Mutation {
   const { userId, position, amount, currency } = quickAmount;
   return {
     type: 'create',
@@ -12,8 +14,19 @@ export function createQuickAmountMutation(quickAmount: QuickAmount): Mutation {
   };
 }
 
-export function deleteQuickAmountMutation(quickAmount: QuickAmount): Mutation {
-  return { type: 'delete', ...getTarget(quickAmount) };
+/** Rejected if another device has reused the position. */
+export function buildDeleteQuickAmountMutation(
+  quickAmount: QuickAmount,
+): Mutation {
+  const { amount, currency } = quickAmount;
+  return {
+    type: 'delete',
+    ...getTarget(quickAmount),
+    precondition: {
+      expectedFields: { amount, currency },
+      onConflict: 'reject',
+    },
+  };
 }
 
 function getTarget({ userId, position }: QuickAmount): DocumentTarget {

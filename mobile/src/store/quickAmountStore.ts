@@ -7,8 +7,8 @@ import {
 } from '@morocota/core';
 import type { OwnedDocument } from '../api/documents';
 import {
-  createQuickAmountMutation,
-  deleteQuickAmountMutation,
+  buildSaveQuickAmountMutation,
+  buildDeleteQuickAmountMutation,
   QUICK_AMOUNTS_COLLECTION,
 } from '../api/quickAmountMutations';
 import { selectDocuments } from './documents/collectionState';
@@ -19,8 +19,8 @@ export type QuickAmountStore = {
   /** Resolves the new position, or the reason why there is none. */
   add: (money: Money) => Promise<ParseResult<number>>;
   remove: (money: Money) => Promise<void>;
-  /** Saves again each amount whose position another device took first. */
-  resolveConflicts: () => Promise<void>;
+  /** Discards rejected writes, and repeats `add` where another device took the position. */
+  resolveConflicts: () => Promise<ParseResult<number>[]>;
 };
 
 export function createQuickAmountStore(userData: UserData): QuickAmountStore {
@@ -40,7 +40,7 @@ export function createQuickAmountStore(userData: UserData): QuickAmountStore {
     const position = findQuickAmountPosition(await listQuickAmounts(), money);
     if (position.ok) {
       await outbox.enqueue(
-        createQuickAmountMutation({
+        buildSaveQuickAmountMutation({
           ...money,
           userId,
           position: position.value,
@@ -54,29 +54,34 @@ export function createQuickAmountStore(userData: UserData): QuickAmountStore {
   async function remove(money: Money): Promise<void> {
     for (const quickAmount of await listQuickAmounts()) {
       if (isSameMoney(quickAmount, money)) {
-        await outbox.enqueue(deleteQuickAmountMutation(quickAmount));
+        await outbox.enqueue(buildDeleteQuickAmountMutation(quickAmount));
       }
     }
   }
 
-  async function resolveConflicts(): Promise<void> {
+  async function resolveConflicts(): Promise<ParseResult<number>[]> {
     await cache.refreshList({ collection: QUICK_AMOUNTS_COLLECTION });
-    await runInOrder(async () => {
-      for (const { id, mutation, rejection } of outboxEntries.getValue()
-        .value) {
-        if (
+    const rejectedEntries = outboxEntries
+      .getValue()
+      .value.filter(
+        ({ mutation, rejection }) =>
           rejection !== null &&
-          mutation.type === 'create' &&
-          mutation.collection === QUICK_AMOUNTS_COLLECTION
-        ) {
-          await outbox.discard(id);
-          // After any other rejection, saving again would repeat it forever.
-          if (cache.getValue().documents.get(mutation.documentId)) {
-            await add(mutation.fields as QuickAmount);
-          }
-        }
+          mutation.collection === QUICK_AMOUNTS_COLLECTION,
+      );
+    const results = [];
+    for (const { id, mutation } of rejectedEntries) {
+      await outbox.discard(id);
+      // Saving again after any other rejection would repeat it forever.
+      const isPositionTaken = cache
+        .getValue()
+        .documents.get(mutation.documentId);
+      if (mutation.type === 'create' && isPositionTaken) {
+        results.push(
+          await runInOrder(() => add(mutation.fields as QuickAmount)),
+        );
       }
-    });
+    }
+    return results;
   }
 
   return {

@@ -2,6 +2,7 @@ import {
   formatCompactMoney,
   isSameMoney,
   type Money,
+  type ParseResult,
   type QuickAmount,
 } from '@morocota/core';
 import { useCallback, useEffect, useMemo } from 'react';
@@ -36,14 +37,21 @@ export function useQuickAmounts(): QuickAmounts {
     .filter(id => syncStatuses.get(id) === 'rejected')
     .join();
   useEffect(() => {
-    if (rejectedIds !== '') {
-      store
-        .resolveConflicts()
-        .catch(error =>
-          console.warn(`Saving ${rejectedIds} again failed.`, error),
-        );
+    if (rejectedIds === '') {
+      return;
     }
-  }, [rejectedIds, store]);
+    store.resolveConflicts().then(
+      results => {
+        if (results.some(isLimitReached)) {
+          showToast({
+            message: t('calculator.quickAmountLimit'),
+            isError: true,
+          });
+        }
+      },
+      error => console.warn(`Saving ${rejectedIds} again failed.`, error),
+    );
+  }, [rejectedIds, store, showToast, t]);
 
   const saveQuickAmount = useCallback(
     async (money: Money) => {
@@ -51,7 +59,7 @@ export function useQuickAmounts(): QuickAmounts {
         const result = await store.add(money);
         if (result.ok) {
           showToast({ message: t('calculator.quickAmountSaved') });
-        } else if (result.errorCode === 'quick_amount_limit') {
+        } else if (isLimitReached(result)) {
           showToast({
             message: t('calculator.quickAmountLimit'),
             isError: true,
@@ -95,4 +103,8 @@ function listDistinctInOrder(quickAmounts: QuickAmount[]): QuickAmount[] {
       (quickAmount, index, sorted) =>
         sorted.findIndex(other => isSameMoney(other, quickAmount)) === index,
     );
+}
+
+function isLimitReached(result: ParseResult<number>): boolean {
+  return !result.ok && result.errorCode === 'quick_amount_limit';
 }

@@ -1,4 +1,4 @@
-import { hashKey } from '@tanstack/react-query';
+import { areValuesEqual } from '../../api/areValuesEqual';
 import type { OwnedDocument } from '../../api/documents';
 import type { DocumentChanges, Mutation } from '../../api/mutations';
 
@@ -33,17 +33,14 @@ function applyChanges(
     result[field] = (result[field] as number) + amount;
   }
   for (const [field, element] of Object.entries(arrayAppends)) {
-    if (!getArray(field).some(other => isEqual(other, element))) {
+    if (!getArray(field).some(other => areValuesEqual(other, element))) {
       result[field] = [...getArray(field), element];
     }
   }
   for (const [field, element] of Object.entries(arrayRemovals)) {
-    result[field] = getArray(field).filter(other => !isEqual(other, element));
+    result[field] = getArray(field).filter(
+      other => !areValuesEqual(other, element),
+    );
   }
   return result;
-}
-
-// hashKey is JSON with sorted keys; Firestore does not preserve key order.
-function isEqual(first: unknown, second: unknown): boolean {
-  return hashKey([first]) === hashKey([second]);
 }

@@ -19,7 +19,11 @@ import {
   type CollectionState,
   type CollectionView,
 } from './collectionState';
-import { readCollection, writeCollection } from './collectionStorage';
+import {
+  readCollection,
+  removeCollection,
+  writeCollection,
+} from './collectionStorage';
 
 export type ListQuery = DocumentQuery & {
   /** Distinguishes the lists of one collection; constant when filters change. */
@@ -67,8 +71,8 @@ export function createCollectionCache({
     appliedEntryIds: [],
   };
   let restoration: Promise<void> | null = null;
-  // A logical clock orders reads and commits, whose responses can overtake
-  // each other.
+  // A logical clock orders reads and commits, whose responses can arrive out of
+  // order.
   let logicalTime = 0;
   const updateTimes = new Map<string, number>();
   const listTimes = new Map<string, number>();
@@ -199,7 +203,11 @@ export function createCollectionCache({
           .filter(id => id === entry.id || state.appliedEntryIds.includes(id));
         setState({ ...state, documents, appliedEntryIds });
       }
-      await writeCollection(storage, collection, state);
+      // A stored cache without the entry would hide it after a restart, and
+      // failing here would block the outbox.
+      await writeCollection(storage, collection, state).catch(() =>
+        removeCollection(storage, collection),
+      );
     },
   };
 }

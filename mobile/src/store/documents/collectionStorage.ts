@@ -45,6 +45,13 @@ export function writeCollection(
   });
 }
 
+export function removeCollection(
+  storage: KeyValueStorage,
+  collection: string,
+): Promise<void> {
+  return storage.removeItem(getFormat(collection).key);
+}
+
 function getFormat(collection: string): StoredFormat<StoredCollection> {
   return {
     key: `documents/${collection}`,
