@@ -97,3 +97,14 @@ test("another device's unexpired token can write nothing", async () => {
     [],
   );
 });
+
+test('a deletion whose response is lost is still reported as done', async () => {
+  const app = await launchApp();
+  app.network.intercept('deleteAccount', 'dropResponse');
+
+  await deleteAccount();
+
+  expect(
+    await screen.findByText('Your account and your data were deleted.'),
+  ).toBeOnTheScreen();
+});

@@ -4,8 +4,12 @@ import { useToast } from '../components/common/toastContext';
 import { useServices } from './useServices';
 
 type WhatsApp = {
-  /** Resolves true if WhatsApp opened or the share sheet was used. Never rejects. */
-  sendText: (text: string, phone: string | null) => Promise<boolean>;
+  /** `recordSend` is not called if the user dismisses the share sheet. Never rejects. */
+  sendText: (
+    text: string,
+    phone: string | null,
+    recordSend?: () => Promise<unknown>,
+  ) => Promise<void>;
 };
 
 // A browser accepts any wa.me link, so only the scheme reveals a missing app.
@@ -19,16 +23,18 @@ export function useWhatsApp(): WhatsApp {
   async function sendText(
     text: string,
     phone: string | null,
-  ): Promise<boolean> {
+    recordSend?: () => Promise<unknown>,
+  ): Promise<void> {
     try {
-      if (!(await sharing.canOpenUrl(WHATSAPP_PROBE_URL))) {
-        return await sharing.openShareSheet(text);
+      if (await sharing.canOpenUrl(WHATSAPP_PROBE_URL)) {
+        // Android may end the process as soon as WhatsApp opens.
+        await recordSend?.();
+        await sharing.openUrl(createWhatsAppUrl(text, phone));
+      } else if (await sharing.openShareSheet(text)) {
+        await recordSend?.();
       }
-      await sharing.openUrl(createWhatsAppUrl(text, phone));
-      return true;
     } catch {
       showToast({ message: t('common.shareFailed'), isError: true });
-      return false;
     }
   }
 

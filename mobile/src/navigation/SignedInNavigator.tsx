@@ -27,7 +27,12 @@ export default function SignedInNavigator() {
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
-      <Stack.Screen name="History" getComponent={() => HistoryScreen} />
+      <Stack.Screen
+        name="History"
+        getComponent={() => HistoryScreen}
+        // From iOS 26, a swipe anywhere goes back, which would interrupt scrubbing.
+        options={{ fullScreenGestureEnabled: false }}
+      />
       <Stack.Screen name="NewRequest" getComponent={() => NewRequestScreen} />
       <Stack.Screen name="EditRequest" getComponent={() => EditRequestScreen} />
       <Stack.Screen
