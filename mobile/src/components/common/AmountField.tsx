@@ -12,6 +12,7 @@ import FieldError from './FieldError';
 import { INPUT_APPEARANCE } from './fieldStyle';
 import StyledText, { TABULAR_FIGURES } from './StyledText';
 import { estimateWidthEm, useFittedFontSize } from './useFittedFontSize';
+import { useReturnKeyLabel } from './useReturnKeyLabel';
 
 type Props = TextInputProps & {
   /** Read by screen readers. */
@@ -41,6 +42,7 @@ export default function AmountField({
     estimateWidthEm(value) + CARET_WIDTH_EM,
     MAX_FONT_SIZE,
   );
+  const returnKeyLabel = useReturnKeyLabel(inputProps.returnKeyType);
   const amount = parseAmount(value);
 
   return (
@@ -54,6 +56,7 @@ export default function AmountField({
             placeholder="0"
             inputMode="decimal"
             returnKeyType="done"
+            inputAccessoryViewButtonLabel={returnKeyLabel}
             autoCorrect={false}
             allowFontScaling={false}
             style={[

@@ -1,4 +1,5 @@
 import { getCurrencyLabel, type Currency } from '@morocota/core';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { tw } from '../../theme';
 import Select from './Select';
@@ -11,7 +12,7 @@ type Props<Value extends Currency> = {
   isDisabled?: boolean;
 };
 
-export default function CurrencyPicker<Value extends Currency>({
+function CurrencyPicker<Value extends Currency>({
   currencies,
   ...selectProps
 }: Props<Value>) {
@@ -26,6 +27,7 @@ export default function CurrencyPicker<Value extends Currency>({
       {...selectProps}
       label={t('common.currency')}
       options={options}
+      align="right"
       style={tw`min-h-11 rounded-full border border-line bg-raised px-3.5`}
     >
       <StyledText weight="semibold">
@@ -34,3 +36,5 @@ export default function CurrencyPicker<Value extends Currency>({
     </Select>
   );
 }
+
+export default memo(CurrencyPicker) as typeof CurrencyPicker;

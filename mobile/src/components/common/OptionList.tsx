@@ -1,10 +1,11 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StatusBar, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, tw } from '../../theme';
 import OptionRow, { type Option } from './OptionRow';
+import type { OptionSheetProps } from './OptionSheet';
 import StyledText from './StyledText';
 import TextField from './TextField';
 
@@ -13,14 +14,14 @@ export type OptionSearch<Value extends string> = {
   matchesQuery: (value: Value, query: string) => boolean;
 };
 
-type Props<Value extends string> = {
-  label: string;
-  options: Option<Value>[];
-  value: Value | null;
+type Props<Value extends string> = OptionSheetProps<Value> & {
   search?: OptionSearch<Value>;
-  onSelect: (value: Value) => void;
-  onClose: () => void;
+  /** The edge that a list wider than its control shares with it. */
+  align: 'left' | 'right';
 };
+
+// Dropdown adds Android's status bar height to a position that includes it.
+const STATUS_BAR_CORRECTION = { top: -(StatusBar.currentHeight ?? 0) };
 
 /**
  * The open list of a Select, anchored to its parent. Dropdown's own trigger
@@ -31,7 +32,8 @@ export default function OptionList<Value extends string>({
   options,
   value,
   search,
-  onSelect,
+  align,
+  onChange,
   onClose,
 }: Props<Value>) {
   const { t } = useTranslation();
@@ -54,7 +56,8 @@ export default function OptionList<Value extends string>({
       labelField="label"
       valueField="value"
       value={value}
-      onChange={option => !option.isDisabled && onSelect(option.value)}
+      // Reached only through a disabled row, which passes the press on.
+      onChange={onClose}
       onBlur={onClose}
       // A searchable list opens at the top of the screen, clear of the keyboard.
       mode={search ? 'modal' : 'default'}
@@ -63,13 +66,15 @@ export default function OptionList<Value extends string>({
       autoScroll={false}
       activeColor={colors['accent-tint']}
       backgroundColor={colors.scrim}
-      style={tw`absolute inset-y-0 right-0 w-full min-w-52`}
+      style={tw`absolute inset-y-0 ${align}-0 w-full min-w-52`}
       selectedTextStyle={tw`hidden`}
       placeholderStyle={tw`hidden`}
       iconStyle={tw`hidden`}
       containerStyle={[
         tw`overflow-hidden rounded-lg border border-field bg-raised`,
-        search && [tw`mb-auto max-h-96`, { marginTop: insets.top }],
+        search
+          ? [tw`mb-auto max-h-96`, { marginTop: insets.top }]
+          : STATUS_BAR_CORRECTION,
       ]}
       flatListProps={{
         role: 'radiogroup',
@@ -95,8 +100,9 @@ export default function OptionList<Value extends string>({
       renderItem={(option: Option<Value>) => (
         <OptionRow
           option={option}
-          isSelected={option.value === value}
-          onPress={() => onSelect(option.value)}
+          value={value}
+          onChange={onChange}
+          onClose={onClose}
         />
       )}
     />

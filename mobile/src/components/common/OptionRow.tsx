@@ -14,20 +14,36 @@ export type Option<Value extends string> = {
   isDisabled?: boolean;
 };
 
-type Props = {
-  option: Option<string>;
-  isSelected: boolean;
-  onPress: () => void;
+type Props<Value extends string> = {
+  option: Option<Value>;
+  /** The current selection. */
+  value: Value | null;
+  onChange: (value: Value) => void;
+  onClose: () => void;
 };
 
-export default function OptionRow({ option, isSelected, onPress }: Props) {
+export default function OptionRow<Value extends string>({
+  option,
+  value,
+  onChange,
+  onClose,
+}: Props<Value>) {
+  const isSelected = option.value === value;
+
+  function handlePress(): void {
+    onClose();
+    if (!isSelected) {
+      onChange(option.value);
+    }
+  }
+
   const labelColor = isSelected ? 'accent' : 'primary';
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       disabled={option.isDisabled}
-      onPress={onPress}
+      onPress={handlePress}
       style={tw`min-h-12 flex-row items-center gap-2 px-3.5 py-2`}
     >
       <View style={tw`flex-1`}>

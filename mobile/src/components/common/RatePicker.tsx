@@ -7,6 +7,7 @@ import {
   type RateChoice,
 } from '@morocota/core';
 import type { TFunction } from 'i18next';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 import { tw } from '../../theme';
@@ -25,7 +26,7 @@ type Props<Value extends RateChoice> = {
   isDisabled?: boolean;
 };
 
-export default function RatePicker<Value extends RateChoice>({
+function RatePicker<Value extends RateChoice>({
   choices,
   currency,
   rates,
@@ -54,6 +55,8 @@ export default function RatePicker<Value extends RateChoice>({
     </Select>
   );
 }
+
+export default memo(RatePicker) as typeof RatePicker;
 
 function describeChoice(
   choice: RateChoice,

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { colors, tw } from '../../theme';
 import Touchable from './Touchable';
 
@@ -17,7 +18,7 @@ const VARIANT_CLASSES = {
   accent: 'bg-accent-tint',
 };
 
-export default function RoundButton({
+function RoundButton({
   icon: Icon,
   label,
   onPress,
@@ -41,3 +42,5 @@ export default function RoundButton({
     </Touchable>
   );
 }
+
+export default memo(RoundButton);

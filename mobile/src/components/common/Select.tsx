@@ -5,6 +5,7 @@ import { colors, tw } from '../../theme';
 import { CoverContext } from './coverContext';
 import OptionList, { type OptionSearch } from './OptionList';
 import type { Option } from './OptionRow';
+import OptionSheet from './OptionSheet';
 import Touchable from './Touchable';
 
 export type SelectProps<Value extends string> = {
@@ -22,7 +23,10 @@ type Props<Value extends string> = SelectProps<Value> & {
   /** The content of the closed control. */
   children: ReactNode;
   style: StyleProp<ViewStyle>;
+  align?: 'left' | 'right';
 };
+
+type ListKind = 'dropdown' | 'sheet';
 
 /** A button named `label: selected option` that opens a dropdown. */
 export default function Select<Value extends string>({
@@ -35,43 +39,41 @@ export default function Select<Value extends string>({
   isDisabled = false,
   children,
   style,
+  align = 'left',
 }: Props<Value>) {
   const isCovered = useContext(CoverContext);
-  const [isOpen, setIsOpen] = useState(false);
+  const [openList, setOpenList] = useState<ListKind | null>(null);
   const selectedOption = options.find(option => option.value === value);
   const selectionText = selectedOption
     ? `${selectedOption.label} ${selectedOption.detail ?? ''}`.trim()
     : placeholder;
 
-  function handleOpen(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
+  const listProps = {
+    label,
+    options,
+    value,
+    onChange,
+    onClose: () => setOpenList(null),
+  };
 
-  function handleSelect(selectedValue: Value): void {
-    setIsOpen(false);
-    if (selectedValue !== value) {
-      onChange(selectedValue);
-    }
+  function showList(list: ListKind): void {
+    Keyboard.dismiss();
+    setOpenList(list);
   }
 
   return (
     <View>
-      {isOpen && !isCovered && (
-        <OptionList
-          label={label}
-          options={options}
-          value={value}
-          search={search}
-          onSelect={handleSelect}
-          onClose={() => setIsOpen(false)}
-        />
+      {openList === 'dropdown' && !isCovered && (
+        <OptionList {...listProps} search={search} align={align} />
       )}
+      {openList === 'sheet' && <OptionSheet {...listProps} />}
       <Touchable
         aria-label={selectionText ? `${label}: ${selectionText}` : label}
-        aria-expanded={isOpen}
+        aria-expanded={openList !== null}
         disabled={isDisabled}
-        onPress={handleOpen}
+        onPress={() => showList('dropdown')}
+        // VoiceOver reads the whole dropdown as one element, so it gets a sheet.
+        onAccessibilityTap={() => !isDisabled && showList('sheet')}
         style={[tw`flex-row items-center gap-1.5`, style]}
       >
         {children}

@@ -4,6 +4,7 @@ import { tw } from '../../theme';
 import FieldError from './FieldError';
 import FieldLabel from './FieldLabel';
 import { getFieldStyle, INPUT_APPEARANCE } from './fieldStyle';
+import { useReturnKeyLabel } from './useReturnKeyLabel';
 
 type Props = TextInputProps & {
   label: string;
@@ -23,12 +24,14 @@ export default function TextField({
   ...inputProps
 }: Props) {
   const [isFocused, setIsFocused] = useState(false);
+  const returnKeyLabel = useReturnKeyLabel(inputProps.returnKeyType);
   return (
     <View style={tw`gap-1.5`}>
       {!isLabelHidden && <FieldLabel text={label} />}
       <TextInput
         {...INPUT_APPEARANCE}
         aria-label={label}
+        inputAccessoryViewButtonLabel={returnKeyLabel}
         onFocus={event => {
           setIsFocused(true);
           onFocus?.(event);

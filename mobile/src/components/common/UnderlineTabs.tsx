@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { tw } from '../../theme';
 import StyledText from './StyledText';
@@ -14,8 +15,10 @@ export default function UnderlineTabs<Value extends string>({
   value,
   onChange,
 }: Props<Value>) {
+  const scrollRef = useRef<ScrollView>(null);
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="tablist"
       keyboardShouldPersistTaps="handled"
@@ -30,6 +33,11 @@ export default function UnderlineTabs<Value extends string>({
             key={tab.value}
             role="tab"
             aria-selected={isSelected}
+            // With large text, the initial tab can be off the screen.
+            onLayout={({ nativeEvent: { layout } }) =>
+              isSelected &&
+              scrollRef.current?.scrollTo({ x: layout.x, animated: false })
+            }
             onPress={() => onChange(tab.value)}
             style={tw`min-h-11 min-w-11 items-center justify-end gap-1.5 pb-1`}
           >

@@ -7,7 +7,8 @@ type FittedFontSize = {
 };
 
 const MIN_FONT_SIZE = 12;
-const MAX_FONT_SCALE = 1.3;
+const MAX_FONT_SCALE = 2;
+const MAX_SCALED_FONT_SIZE = 48;
 // Upper bounds for semibold tabular figures in Roboto and San Francisco.
 const CHARACTER_WIDTH_EM = 0.63;
 const SEPARATOR_WIDTH_EM = 0.31;
@@ -31,7 +32,10 @@ export function useFittedFontSize(
 ): FittedFontSize {
   const { fontScale, width: windowWidth } = useWindowDimensions();
   const [containerWidth, setContainerWidth] = useState(0);
-  const scaledFontSize = maxFontSize * Math.min(fontScale, MAX_FONT_SCALE);
+  const scaledFontSize = Math.min(
+    maxFontSize * Math.min(fontScale, MAX_FONT_SCALE),
+    MAX_SCALED_FONT_SIZE,
+  );
   const fittingFontSize = Math.floor((containerWidth || windowWidth) / widthEm);
   return {
     fontSize: Math.max(

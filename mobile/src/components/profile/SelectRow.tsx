@@ -1,10 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { tw } from '../../theme';
-import BottomSheet from '../common/BottomSheet';
 import MenuRow from '../common/MenuRow';
-import OptionRow from '../common/OptionRow';
+import OptionSheet from '../common/OptionSheet';
 import type { SelectProps } from '../common/Select';
 import Touchable from '../common/Touchable';
 
@@ -24,13 +21,6 @@ export default function SelectRow<Value extends string>({
   const [isOpen, setIsOpen] = useState(false);
   const selectedLabel = options.find(option => option.value === value)?.label;
 
-  function handleSelect(selectedValue: Value): void {
-    setIsOpen(false);
-    if (selectedValue !== value) {
-      onChange(selectedValue);
-    }
-  }
-
   return (
     <>
       <Touchable
@@ -40,22 +30,15 @@ export default function SelectRow<Value extends string>({
       >
         <MenuRow icon={icon} label={label} value={selectedLabel} />
       </Touchable>
-      <BottomSheet
-        isVisible={isOpen}
-        title={label}
-        onClose={() => setIsOpen(false)}
-      >
-        <View role="radiogroup" aria-label={label} style={tw`-mx-3.5`}>
-          {options.map(option => (
-            <OptionRow
-              key={option.value}
-              option={option}
-              isSelected={option.value === value}
-              onPress={() => handleSelect(option.value)}
-            />
-          ))}
-        </View>
-      </BottomSheet>
+      {isOpen && (
+        <OptionSheet
+          label={label}
+          options={options}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
     </>
   );
 }
