@@ -1,8 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createSnapshots } from '../../dev/seed/rateFixtures';
 import {
   enterText,
   pressButton,
+  pressControl,
   pressTab,
   selectOption,
 } from '../support/interactions';
@@ -174,4 +175,14 @@ test('Request opens New Request with the same amounts', async () => {
   expect(await screen.findByText(/^New request$/i)).toBeOnTheScreen();
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('20');
   expect(screen.getByText('800,00 Bs')).toBeOnTheScreen();
+});
+
+test("VoiceOver's double tap offers the options in a sheet", async () => {
+  await openCalculator('100');
+
+  fireEvent(screen.getByRole('button', { name: /^Rate:/ }), 'accessibilityTap');
+  await screen.findByRole('heading', { name: 'Rate' });
+  await pressControl('radio', /^P2P/);
+
+  expect(await findResult('4.000,00 Bs')).toBeOnTheScreen();
 });

@@ -25,6 +25,13 @@ export function getSourceCurrency(input: CalculatorInput): Currency {
   return input.direction === 'toBs' ? input.currency : 'VES';
 }
 
+export function getTypedMoney(input: CalculatorInput): Money | null {
+  const amount = parseAmount(input.amountText);
+  return amount.ok
+    ? { amount: amount.value, currency: getSourceCurrency(input) }
+    : null;
+}
+
 /** Returns null while `amountText` is invalid or there is no rate. */
 export function convertInput(
   input: CalculatorInput,

@@ -27,3 +27,13 @@ export function convertAmount(
         result: { amount: convertFromBs(amount, rate), currency },
       };
 }
+
+/** Returns the foreign and the Bs side, whichever was typed. */
+export function splitByCurrency({ source, result }: Conversion): {
+  amount: number;
+  amountBs: number;
+} {
+  return source.currency === 'VES'
+    ? { amount: result.amount, amountBs: source.amount }
+    : { amount: source.amount, amountBs: result.amount };
+}

@@ -1,7 +1,6 @@
-import { formatDay, formatTime } from './formatDate';
+import { formatDay, formatNumericDay, formatTime } from './formatDate';
 
 test.each([
-  ['numeric', 'en', '14/01'],
   ['medium', 'es', 'jue 14 ene'],
   ['medium', 'en', 'Thu, Jan 14'],
   ['long', 'es', 'jueves 14 de enero'],
@@ -17,4 +16,8 @@ test.each([
   ['en', '5:40\u00A0PM'],
 ])('formatTime in %s prints Caracas time', (language, expected) => {
   expect(formatTime('2027-01-14T21:40:00Z', language)).toBe(expected);
+});
+
+test('formatNumericDay prints the day first', () => {
+  expect(formatNumericDay('2027-01-14')).toBe('14/01');
 });

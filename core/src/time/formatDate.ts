@@ -2,11 +2,9 @@ import moment from 'moment';
 import type { Language } from '../users/language';
 import { toCaracasMoment, toDayMoment, type Instant } from './caracasTime';
 
-export type DayStyle =
-  'numeric' | 'short' | 'medium' | 'long' | 'full' | 'month';
+export type DayStyle = 'short' | 'medium' | 'long' | 'full' | 'month';
 
 const DAY_FORMATS: Record<DayStyle, Record<Language, string>> = {
-  numeric: { es: 'DD/MM', en: 'DD/MM' },
   short: { es: 'D MMM', en: 'MMM D' },
   medium: { es: 'ddd D MMM', en: 'ddd, MMM D' },
   long: { es: 'dddd D [de] MMMM', en: 'dddd, MMMM D' },
@@ -28,7 +26,7 @@ moment.defineLocale(MOMENT_LOCALES.es, {
 });
 
 /**
- * Formats a `YYYY-MM-DD` day. In Spanish: numeric `14/01`, short `14 ene`,
+ * Formats a `YYYY-MM-DD` day. In Spanish: short `14 ene`,
  * medium `jue 14 ene`, long `jueves 14 de enero`, full `14 ene 2027`.
  */
 export function formatDay(
@@ -39,6 +37,11 @@ export function formatDay(
   return toDayMoment(day)
     .locale(MOMENT_LOCALES[language])
     .format(DAY_FORMATS[style][language]);
+}
+
+/** `14/01`: day first in both languages. */
+export function formatNumericDay(day: string): string {
+  return toDayMoment(day).format('DD/MM');
 }
 
 /** Formats the Caracas time of `instant`: `5:40 p. m.`, `5:40 PM`. */

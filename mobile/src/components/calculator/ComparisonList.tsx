@@ -5,12 +5,11 @@ import {
   selectRate,
   type CalculatorInput,
   type CurrentRates,
-  type Money,
   type Rate,
   type RateChoice,
   type RateType,
 } from '@morocota/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getRateTypeName } from '../../i18n/describeRate';
 import { useLanguage } from '../../i18n/useLanguage';
@@ -22,7 +21,7 @@ import ComparisonRow from './ComparisonRow';
 type Props = {
   input: CalculatorInput;
   selectedChoice: RateChoice;
-  selectedResult: Money | null;
+  selectedRateValue: number | null;
   rates: CurrentRates;
   nextBcvRate: Rate | null;
   today: string;
@@ -31,10 +30,10 @@ type Props = {
 
 const ROW_ORDER: RateType[] = ['BCV', 'AVG', 'P2P'];
 
-export default function ComparisonList({
+function ComparisonList({
   input,
   selectedChoice,
-  selectedResult,
+  selectedRateValue,
   rates,
   nextBcvRate,
   today,
@@ -42,6 +41,7 @@ export default function ComparisonList({
 }: Props) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const selectedResult = convertInput(input, selectedRateValue)?.result ?? null;
 
   function renderRow(
     name: string,
@@ -93,3 +93,5 @@ export default function ComparisonList({
     </>
   );
 }
+
+export default memo(ComparisonList);

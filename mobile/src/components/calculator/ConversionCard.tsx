@@ -21,6 +21,7 @@ import Card from '../common/Card';
 import CurrencyPicker from '../common/CurrencyPicker';
 import RoundButton from '../common/RoundButton';
 import StyledText from '../common/StyledText';
+import { useResultAnnouncement } from '../common/useResultAnnouncement';
 
 type Props = {
   input: CalculatorInput;
@@ -50,6 +51,8 @@ export default function ConversionCard({
   const errorCode =
     amount.ok || input.amountText === '' ? null : amount.errorCode;
   const emptyResultText = input.amountText === '' ? formatDecimal(0) : '—';
+  const resultText = result && formatMoney(result.amount, result.currency);
+  useResultAnnouncement(resultText);
   const currencyPicker = (
     <CurrencyPicker
       currencies={FOREIGN_CURRENCIES}
@@ -87,9 +90,7 @@ export default function ConversionCard({
         <View
           accessible
           aria-live="polite"
-          accessibilityLabel={
-            result ? formatMoney(result.amount, result.currency) : undefined
-          }
+          accessibilityLabel={resultText ?? undefined}
           role="status"
           style={tw`flex-1`}
         >

@@ -1,5 +1,4 @@
 import { formatCompactMoney, type QuickAmount } from '@morocota/core';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { tw } from '../../theme';
@@ -12,7 +11,7 @@ type Props = {
   onDelete: (quickAmount: QuickAmount) => void;
 };
 
-export default memo(function QuickAmountChips({
+export default function QuickAmountChips({
   quickAmounts,
   onSelect,
   onDelete,
@@ -46,4 +45,4 @@ export default memo(function QuickAmountChips({
       ))}
     </ScrollView>
   );
-});
+}

@@ -6,7 +6,9 @@ type RateTexts = Partial<Record<ForeignCurrency, string>>;
 
 type CustomRate = {
   rateText: string;
-  setRateText: (currency: ForeignCurrency, rateText: string) => void;
+  /** Changes the text and leaves the remembered rate as it is. */
+  showRateText: (currency: ForeignCurrency, rateText: string) => void;
+  saveRateText: (currency: ForeignCurrency, rateText: string) => void;
 };
 
 // One per currency, so that a remembered dollar rate never prices a euro.
@@ -21,22 +23,23 @@ export function useCustomRate(selectedCurrency: ForeignCurrency): CustomRate {
   const { value: storedTexts, updateValue } = useStoredValue(CUSTOM_RATES);
   // A controlled input needs its text synchronously, before storage responds.
   const [typedTexts, setTypedTexts] = useState<RateTexts>({});
-  const setRateText = useCallback(
-    (currency: ForeignCurrency, rateText: string) => {
-      const addText = (texts: RateTexts): RateTexts => ({
-        ...texts,
-        [currency]: rateText,
-      });
-      setTypedTexts(addText);
-      updateValue(addText).catch(error =>
-        console.warn(`Storing the ${currency} custom rate failed.`, error),
-      );
-    },
-    [updateValue],
+  const showRateText = useCallback(
+    (currency: ForeignCurrency, rateText: string) =>
+      setTypedTexts(texts => ({ ...texts, [currency]: rateText })),
+    [],
   );
+
+  function saveRateText(currency: ForeignCurrency, rateText: string): void {
+    showRateText(currency, rateText);
+    updateValue(texts => ({ ...texts, [currency]: rateText })).catch(error =>
+      console.warn(`Storing the ${currency} custom rate failed.`, error),
+    );
+  }
+
   return {
     rateText:
       typedTexts[selectedCurrency] ?? storedTexts[selectedCurrency] ?? '',
-    setRateText,
+    showRateText,
+    saveRateText,
   };
 }

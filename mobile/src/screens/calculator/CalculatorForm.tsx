@@ -1,26 +1,26 @@
 import {
-  changeCurrency,
   convertInput,
-  fillAmount,
-  formatDay,
   formatEditableAmount,
+  formatNumericDay,
   formatRate,
   formatUngroupedDecimal,
+  getTypedMoney,
+  isAmountWithinLimit,
   RATE_CHOICES,
   reverseDirection,
-  type CalculatorInput,
-  type ForeignCurrency,
-  type Money,
-  type RateChoice,
+  splitByCurrency,
 } from '@morocota/core';
 import type { TFunction } from 'i18next';
-import { useCallback, useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
+import CalculatorActions from '../../components/calculator/CalculatorActions';
 import ComparisonList from '../../components/calculator/ComparisonList';
 import ConversionCard from '../../components/calculator/ConversionCard';
 import CustomRateField from '../../components/calculator/CustomRateField';
 import Banner from '../../components/common/Banner';
 import RatePicker from '../../components/common/RatePicker';
+import { useCalculatorInput } from '../../hooks/calculator/useCalculatorInput';
 import {
   useCalculatorRate,
   type CalculatorRate,
@@ -34,7 +34,6 @@ import type {
   CalculatorPrefill,
   RequestPrefill,
 } from '../../navigation/routes';
-import CalculatorActions from './CalculatorActions';
 import QuickAmountBar from './QuickAmountBar';
 
 type Props = {
@@ -42,59 +41,65 @@ type Props = {
   onCharge: (prefill: RequestPrefill) => void;
 };
 
-const EMPTY_INPUT: CalculatorInput = {
-  amountText: '',
-  direction: 'toBs',
-  currency: 'USD',
-  rateChoice: null,
-};
-
 export default function CalculatorForm({ prefill, onCharge }: Props) {
   const { t } = useTranslation();
   const copyText = useCopyText();
   const { sendText } = useWhatsApp();
-  const [input, setInput] = useState(EMPTY_INPUT);
-  const { rateText, setRateText } = useCustomRate(input.currency);
+  const [input, actions] = useCalculatorInput();
+  const { currency } = input;
+  const { rateText, showRateText, saveRateText } = useCustomRate(currency);
   const rate = useCalculatorRate(input, rateText);
-  const { appliedRate } = rate;
+  const { appliedRate, choice } = rate;
   const conversion = convertInput(input, appliedRate?.rateUsed ?? null);
   const result = conversion?.result ?? null;
+  const amounts = conversion && splitByCurrency(conversion);
+  const rateLine = useMemo(() => getRateLine(rate, t), [rate, t]);
+  // The comparison renders after the result, and never delays a keystroke.
+  const comparedInput = useDeferredValue(input);
+  const comparedRate = useDeferredValue(rate, null);
 
   useEffect(() => {
     if (prefill === null) {
       return;
     }
-    const { amount, direction, currency, rateType, customRate } = prefill;
-    setInput({
-      amountText: formatEditableAmount(amount),
-      direction,
-      currency,
-      rateChoice: rateType,
+    actions.setInput({
+      amountText: formatEditableAmount(prefill.amount),
+      direction: prefill.direction,
+      currency: prefill.currency,
+      rateChoice: prefill.rateType,
     });
-    if (customRate !== undefined) {
-      setRateText(currency, formatRate(customRate));
+    if (prefill.customRate !== undefined) {
+      showRateText(prefill.currency, formatRate(prefill.customRate));
     }
-  }, [prefill, setRateText]);
+  }, [prefill, actions, showRateText]);
 
-  const handleCurrencyChange = useCallback(
-    (currency: ForeignCurrency) =>
-      setInput(current => changeCurrency(current, currency)),
-    [],
+  const readTypedMoney = useLatestCallback(() => getTypedMoney(input));
+  const handleReverse = useLatestCallback(() =>
+    actions.setInput(reverseDirection(input, result)),
   );
-  const handleRateChange = useCallback(
-    (rateChoice: RateChoice) =>
-      setInput(current => ({ ...current, rateChoice })),
-    [],
+  const handleCopy = useLatestCallback(
+    () => result && copyText(formatUngroupedDecimal(result.amount)),
   );
-  const handleQuickAmount = useCallback(
-    (money: Money) => setInput(current => fillAmount(current, money)),
-    [],
-  );
-
-  function handleShare(): void {
+  const handleShare = useLatestCallback(() => {
     if (conversion && appliedRate) {
       sendText(describeConversion(conversion, appliedRate, t), null);
     }
+  });
+  const handleCharge = useLatestCallback(() => {
+    if (amounts && choice !== 'CUSTOM') {
+      onCharge({
+        amount: amounts.amount,
+        currency,
+        rateType: choice,
+        sourceAmountBs: amounts.amountBs,
+      });
+    }
+  });
+
+  function handleCustomRateChange(text: string): void {
+    // Rates that arrive while the user types must not replace the field.
+    actions.setRateChoice('CUSTOM');
+    saveRateText(currency, text);
   }
 
   return (
@@ -109,50 +114,50 @@ export default function CalculatorForm({ prefill, onCharge }: Props) {
       <ConversionCard
         input={input}
         result={result}
-        rateLine={getRateLine(rate, t)}
+        rateLine={rateLine}
         isRateStale={rate.isStale}
-        onAmountChange={amountText =>
-          setInput(current => ({ ...current, amountText }))
-        }
-        onCurrencyChange={handleCurrencyChange}
-        onReverse={() => setInput(reverseDirection(input, result))}
-        onCopy={() => result && copyText(formatUngroupedDecimal(result.amount))}
+        onAmountChange={actions.setAmountText}
+        onCurrencyChange={actions.setCurrency}
+        onReverse={handleReverse}
+        onCopy={handleCopy}
       />
       <RatePicker
         choices={RATE_CHOICES}
-        value={rate.choice}
-        currency={input.currency}
+        value={choice}
+        currency={currency}
         rates={rate.rates}
-        onChange={handleRateChange}
+        onChange={actions.setRateChoice}
       />
-      {rate.choice === 'CUSTOM' && (
+      {choice === 'CUSTOM' && (
         <CustomRateField
-          currency={input.currency}
+          currency={currency}
           value={rateText}
-          onChange={text => {
-            // Rates that arrive while the user types must not replace the field.
-            handleRateChange('CUSTOM');
-            setRateText(input.currency, text);
-          }}
+          onChange={handleCustomRateChange}
         />
       )}
-      <QuickAmountBar input={input} onSelect={handleQuickAmount} />
+      <QuickAmountBar
+        getTypedMoney={readTypedMoney}
+        onSelect={actions.setMoney}
+      />
       <CalculatorActions
-        conversion={conversion}
-        currency={input.currency}
-        rateChoice={rate.choice}
+        currency={currency}
+        hasResult={result !== null}
+        isCustomRate={choice === 'CUSTOM'}
+        isOutOfRange={amounts !== null && !isAmountWithinLimit(amounts.amount)}
         onShare={handleShare}
-        onCharge={onCharge}
+        onCharge={handleCharge}
       />
-      <ComparisonList
-        input={input}
-        selectedChoice={rate.choice}
-        selectedResult={result}
-        rates={rate.rates}
-        nextBcvRate={rate.nextBcvRate}
-        today={rate.today}
-        onSelect={handleRateChange}
-      />
+      {comparedRate && (
+        <ComparisonList
+          input={comparedInput}
+          selectedChoice={comparedRate.choice}
+          selectedRateValue={comparedRate.appliedRate?.rateUsed ?? null}
+          rates={comparedRate.rates}
+          nextBcvRate={comparedRate.nextBcvRate}
+          today={comparedRate.today}
+          onSelect={actions.setRateChoice}
+        />
+      )}
     </>
   );
 }
@@ -175,7 +180,7 @@ function getRateLine(
       currency,
       rate: formatRate(rateUsed),
       name: getRateTypeName(choice, currency, t),
-      day: formatDay(rateValueDate, 'numeric', 'es'),
+      day: formatNumericDay(rateValueDate),
     },
   );
 }

@@ -1,11 +1,6 @@
-import {
-  getSourceCurrency,
-  MAX_QUICK_AMOUNT_COUNT,
-  parseAmount,
-  type CalculatorInput,
-  type Money,
-} from '@morocota/core';
+import { MAX_QUICK_AMOUNT_COUNT, type Money } from '@morocota/core';
 import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import QuickAmountChips from '../../components/calculator/QuickAmountChips';
@@ -14,21 +9,25 @@ import { useToast } from '../../components/common/toastContext';
 import { useQuickAmounts } from '../../hooks/calculator/useQuickAmounts';
 import { tw } from '../../theme';
 
-type Props = { input: CalculatorInput; onSelect: (money: Money) => void };
+type Props = {
+  /** A getter, so that typing does not render the chips again. */
+  getTypedMoney: () => Money | null;
+  onSelect: (money: Money) => void;
+};
 
-export default function QuickAmountBar({ input, onSelect }: Props) {
+export default memo(function QuickAmountBar({
+  getTypedMoney,
+  onSelect,
+}: Props) {
   const { t } = useTranslation();
   const showToast = useToast();
   const { quickAmounts, saveQuickAmount, deleteQuickAmount } =
     useQuickAmounts();
 
   function handleSave(): void {
-    const amount = parseAmount(input.amountText);
-    if (amount.ok) {
-      saveQuickAmount({
-        amount: amount.value,
-        currency: getSourceCurrency(input),
-      });
+    const money = getTypedMoney();
+    if (money !== null) {
+      saveQuickAmount(money);
       return;
     }
     const isFull = quickAmounts.length === MAX_QUICK_AMOUNT_COUNT;
@@ -57,4 +56,4 @@ export default function QuickAmountBar({ input, onSelect }: Props) {
       />
     </View>
   );
-}
+});
