@@ -1,12 +1,11 @@
 import Joi from 'joi';
 import { FOREIGN_CURRENCIES, type Currency } from '../money/currency';
-import { RATE_KEYS, RATE_TYPES } from '../rates/rateTypes';
+import { RATE_KEYS, RATE_CHOICES, type RateChoice } from '../rates/rateTypes';
 
 export const MAX_MESSAGE_LENGTH = 500;
 
 export const ACTION_SOURCES = [...RATE_KEYS, 'GAP'] as const;
 export const ACTION_CURRENCIES = [...FOREIGN_CURRENCIES, 'VES'] as const;
-export const ACTION_RATE_TYPES = [...RATE_TYPES, 'CUSTOM'] as const;
 export const CLARIFY_REASONS = [
   'missing_amount',
   'missing_client_label',
@@ -22,7 +21,6 @@ export const UNKNOWN_REASONS = [
   'other',
 ] as const;
 
-type ActionRateType = (typeof ACTION_RATE_TYPES)[number];
 export type ClarifyReason = (typeof CLARIFY_REASONS)[number];
 export type UnknownReason = (typeof UNKNOWN_REASONS)[number];
 
@@ -35,14 +33,14 @@ export type ConvertAction = {
   amount: string | null;
   from: Currency | null;
   to: Currency | null;
-  rateType: ActionRateType | null;
+  rateType: RateChoice | null;
   customRate: string | null;
 };
 export type DraftAction = {
   type: 'draft_request';
   amount: string | null;
   currency: Currency | null;
-  rateType: ActionRateType | null;
+  rateType: RateChoice | null;
   clientLabel: string | null;
   clientPhone: string | null;
   concept: string | null;
@@ -61,7 +59,7 @@ const optionalText = Joi.string()
   .empty(Joi.valid('', null))
   .default(null);
 const optionalCurrency = optionalText.valid(...ACTION_CURRENCIES);
-const optionalRateType = optionalText.valid(...ACTION_RATE_TYPES);
+const optionalRateType = optionalText.valid(...RATE_CHOICES);
 
 /** Checks the shape and drops other keys, such as a rate or total from the model. */
 export const assistantActionSchema = Joi.alternatives<AssistantAction>(

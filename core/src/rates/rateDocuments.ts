@@ -1,5 +1,7 @@
 import type { ClosesBySource, RateSnapshot, RateSummary } from './rateTypes';
 
+export const RATE_SUMMARY_PATH = 'rateSummaries/latest';
+
 // Closes are stored as one JSON string: Firestore's wire format would wrap
 // each number in its own object and index each day.
 

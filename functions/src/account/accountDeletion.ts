@@ -21,7 +21,7 @@ type AccountDeletion = {
 // This exceeds the 9-minute maximum timeout of an event function.
 const IN_FLIGHT_WRITE_WINDOW_MS = 10 * MINUTE_MS;
 
-/** Resolves once access has ended. The sweep repeats a purge that fails. */
+/** Ends access, then purges. The sweep repeats a purge that fails. */
 export async function deleteAccount(
   dependencies: Dependencies,
   { userId, email }: User,

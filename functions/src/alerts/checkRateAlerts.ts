@@ -12,7 +12,7 @@ import type {
   Query,
   QueryDocumentSnapshot,
 } from 'firebase-admin/firestore';
-import { fetchRateSnapshots } from './fetchRateSnapshots';
+import { fetchRateSnapshots } from '../rates/fetchRateSnapshots';
 import { formatRateAlert } from './notificationText';
 import {
   notifyUsers,

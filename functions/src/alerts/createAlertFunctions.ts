@@ -1,3 +1,4 @@
+import { RATE_SUMMARY_PATH } from '@morocota/core';
 import { onDocumentWritten } from 'firebase-functions/firestore';
 import { onSchedule } from 'firebase-functions/scheduler';
 import type { ServerDependencies } from '../serverDependencies';
@@ -38,7 +39,7 @@ export function createAlertFunctions({
     // Every successful fetch rewrites this document, even with equal values,
     // which is what fires an alert whose cooldown has just ended.
     checkRateAlerts: onDocumentWritten(
-      { ...sendOptions, document: 'rateSummaries/latest' },
+      { ...sendOptions, document: RATE_SUMMARY_PATH },
       () => checkRateAlerts(dependencies),
     ),
     sendDailySummaries: onSchedule(

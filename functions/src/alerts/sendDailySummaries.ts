@@ -4,7 +4,7 @@ import {
   getCurrentRates,
   type AlertSetting,
 } from '@morocota/core';
-import { fetchRateSnapshots } from './fetchRateSnapshots';
+import { fetchRateSnapshots } from '../rates/fetchRateSnapshots';
 import { formatDailySummary } from './notificationText';
 import {
   notifyUsers,

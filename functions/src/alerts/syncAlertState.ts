@@ -5,7 +5,7 @@ import {
   type AlertState,
 } from '@morocota/core';
 import type { ServerDependencies } from '../serverDependencies';
-import { fetchRateSnapshots } from './fetchRateSnapshots';
+import { fetchRateSnapshots } from '../rates/fetchRateSnapshots';
 
 /**
  * Updates `alertStates/{alertId}` from the stored setting. The event's data is
@@ -24,10 +24,10 @@ export async function syncAlertState(
       stateReference,
     );
     const setting = settingDocument?.data() as AlertSetting | undefined;
-    const isUserDeleted =
+    const shouldDeleteState =
       setting === undefined ||
       !(await transaction.get(firestore.doc(`users/${setting.userId}`))).exists;
-    if (isUserDeleted) {
+    if (shouldDeleteState) {
       transaction.delete(stateReference);
       return;
     }

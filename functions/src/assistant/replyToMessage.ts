@@ -10,7 +10,7 @@ import {
   type User,
 } from '@morocota/core';
 import { warn } from 'firebase-functions/logger';
-import { fetchRateSnapshots } from '../alerts/fetchRateSnapshots';
+import { fetchRateSnapshots } from '../rates/fetchRateSnapshots';
 import { parseCallableData } from '../parseCallableData';
 import type { ServerDependencies } from '../serverDependencies';
 import { consumeMessageQuota } from './consumeMessageQuota';

@@ -1,15 +1,15 @@
 import {
   ACTION_CURRENCIES,
-  ACTION_RATE_TYPES,
   ACTION_SOURCES,
   CLARIFY_REASONS,
+  RATE_CHOICES,
   UNKNOWN_REASONS,
   type AssistantAction,
 } from '@morocota/core';
 
 const OPTIONAL_TEXT = allowNull({ type: 'string' });
 const OPTIONAL_CURRENCY = allowNull(createEnum(ACTION_CURRENCIES));
-const OPTIONAL_RATE_TYPE = allowNull(createEnum(ACTION_RATE_TYPES));
+const OPTIONAL_RATE_TYPE = allowNull(createEnum(RATE_CHOICES));
 
 /**
  * `{ action: AssistantAction }` in the JSON Schema subset that Gemini accepts,

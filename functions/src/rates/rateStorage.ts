@@ -8,6 +8,7 @@ import {
   groupClosesBySource,
   listCloses,
   mergeCloses,
+  RATE_SUMMARY_PATH,
   selectSummaryCloses,
   type Close,
   type ClosesBySource,
@@ -16,8 +17,6 @@ import {
   type RateSummaryDocument,
 } from '@morocota/core';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-
-const SUMMARY_PATH = 'rateSummaries/latest';
 
 export type StoredRates = {
   summary: RateSummary;
@@ -32,7 +31,7 @@ export async function readStoredRates(
   closes: Close[],
 ): Promise<StoredRates> {
   const [summaryDocument, ...yearDocuments] = await transaction.getAll(
-    firestore.doc(SUMMARY_PATH),
+    firestore.doc(RATE_SUMMARY_PATH),
     ...listYears(closes).map(year => firestore.doc(`rateHistory/${year}`)),
   );
   return {
@@ -56,7 +55,7 @@ export function writeStoredRates(
 ): void {
   const changes = groupClosesBySource(changedCloses);
   transaction.set(
-    firestore.doc(SUMMARY_PATH),
+    firestore.doc(RATE_SUMMARY_PATH),
     encodeRateSummary({
       snapshots: summary.snapshots,
       closes: selectSummaryCloses(mergeCloses([summary.closes, changes])),

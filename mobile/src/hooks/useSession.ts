@@ -4,7 +4,7 @@ import { useObservable } from './useObservable';
 
 type SessionResult = Pick<Session, 'signInWithToken' | 'signOut'> & {
   status: SessionState['status'];
-  userId: string | null;
+
   signOutReason: SignOutReason | null;
 };
 
@@ -13,7 +13,7 @@ export function useSession(): SessionResult {
   const state = useObservable(session);
   return {
     status: state.status,
-    userId: state.status === 'signedIn' ? state.userData.userId : null,
+
     signOutReason: state.status === 'signedOut' ? state.signOutReason : null,
     signInWithToken: session.signInWithToken,
     signOut: session.signOut,

@@ -7,12 +7,12 @@ export function useUser(): User | null {
   const userData = useContext(UserDataContext);
   const users = userData?.getCollection('users');
   const user = useSyncExternalStore(
-    users?.subscribe ?? subscribeToNothing,
+    users?.subscribe ?? subscribeNoop,
     () => userData && users?.getValue().documents.get(userData.userId),
   );
   return (user as User | null | undefined) ?? null;
 }
 
-function subscribeToNothing(): () => void {
+function subscribeNoop(): () => void {
   return () => {};
 }

@@ -1,5 +1,5 @@
 import {
-  formatDay,
+  formatNumericDay,
   formatRate,
   type ForeignCurrency,
   type RateChoice,
@@ -27,6 +27,6 @@ export function getRateTypeName(
 /** `BCV 36,50 · 12/05`. Accepts a Quote. */
 export function describeRate(rate: AppliedRate, t: TFunction): string {
   const name = getRateTypeName(rate.rateType, rate.currency, t);
-  const day = formatDay(rate.rateValueDate, 'numeric', 'es');
+  const day = formatNumericDay(rate.rateValueDate);
   return `${name} ${formatRate(rate.rateUsed)} · ${day}`;
 }

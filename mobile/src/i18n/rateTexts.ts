@@ -3,6 +3,7 @@ import {
   capitalizeText,
   formatBs,
   formatDay,
+  formatNumericDay,
   formatPercent,
   formatRate,
   formatTime,
@@ -88,7 +89,7 @@ export function formatRatesMessage(
   const { t, language, now } = context;
   const formatLine = (label: string, rate: Rate): string => {
     const notes = [
-      formatDay(rate.valueDate, 'numeric', language),
+      formatNumericDay(rate.valueDate),
       ...(rate.isStale ? [t('common.stale').toLowerCase()] : []),
     ];
     return `${label}: ${formatRate(rate.value)} Bs (${notes.join(', ')})`;

@@ -1,6 +1,7 @@
 import {
   decodeRateSummary,
   MINUTE_MS,
+  RATE_SUMMARY_PATH,
   type RateSummary,
   type RateSummaryDocument,
 } from '@morocota/core';
@@ -45,7 +46,7 @@ export function createRateCache({
     const requestedAt = getNow().toISOString();
     const document = await fetchDocument<RateSummaryDocument>(
       connection,
-      'rateSummaries/latest',
+      RATE_SUMMARY_PATH,
     );
     return { summary: document && decodeRateSummary(document), requestedAt };
   }

@@ -14,7 +14,7 @@ const USER_ID_FORMAT: StoredFormat<string | null> = {
   defaultValue: null,
 };
 
-/** Returns the signed-in user's ID, or null. A background task can call it. */
+/** Returns the signed-in user's ID, or null. */
 export function readUserId(storage: KeyValueStorage): Promise<string | null> {
   return readStoredValue(createDeviceStorage(storage), USER_ID_FORMAT);
 }

@@ -1,6 +1,6 @@
 import {
   formatBs,
-  formatDay,
+  formatNumericDay,
   formatPercent,
   formatTime,
   getCaracasDay,
@@ -87,9 +87,9 @@ function describeRateTime(
   t: TFunction,
 ): string {
   if (rate.key === 'BCV_USD' || rate.key === 'BCV_EUR') {
-    const day = formatDay(rate.valueDate, 'numeric', language);
+    const day = formatNumericDay(rate.valueDate);
     return t('assistant.valueDate', { day });
   }
-  const day = formatDay(getCaracasDay(rate.fetchedAt), 'numeric', language);
+  const day = formatNumericDay(getCaracasDay(rate.fetchedAt));
   return `${day} · ${formatTime(rate.fetchedAt, language)}`;
 }

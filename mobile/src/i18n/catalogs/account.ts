@@ -48,7 +48,7 @@ const es = {
     unsaved_other:
       'Tienes {{count}} cambios sin sincronizar. Si cierras sesión ahora, se pierden.',
     confirm: 'Sí, cerrar sesión',
-    confirmUnsaved: 'Cerrar igual',
+    confirmUnsaved: 'Cerrar de todos modos',
   },
   signOutAll: {
     label: 'Cerrar sesión en todos los equipos',
@@ -108,7 +108,7 @@ const en: typeof es = {
     AVG: 'Halfway between BCV and P2P.',
   },
   alertCount_one: '1 on',
-  alertCount_other: '{{count}} on',
+  alertCount_other: '{{count}} active',
   language: 'Language',
   deviceLanguage: 'Automatic',
   deviceLanguageNote: 'Same as your phone.',

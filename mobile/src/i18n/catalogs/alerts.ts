@@ -38,7 +38,7 @@ const en: typeof es = {
   triggerValues: 'If it rises to {{upperValue}} or falls to {{lowerValue}}',
   baseline: 'Compared with {{value}}',
   baselineUnknown: 'We start comparing as soon as there is a rate.',
-  cooldown: 'The next alert can arrive from {{time}}',
+  cooldown: 'No new alert before {{time}}',
   dailySummary: 'Daily summary',
   dailySummaryTime: '9:00\u00A0AM, Venezuela time',
   deliveryNote:

@@ -82,7 +82,7 @@ const en: typeof es = {
   warning: 'Runs on Google Gemini and may be wrong. Check important amounts.',
   consent: {
     title: 'Before you start',
-    sent: 'What you type here, including names and phone numbers, is sent to Google Gemini to be understood.',
+    sent: 'What you type here, including names and phone numbers, is sent to Google Gemini for processing.',
     notSent: 'Your payment details and saved requests are never sent.',
     age: 'You must be 18 or older to use the assistant.',
     accept: "I'm 18 or older and I agree",

@@ -46,7 +46,7 @@ const en: typeof es = {
   },
   assistant: {
     title: 'The assistant',
-    body: 'What you write to it is sent to Google Gemini to be understood. It can be wrong, so check important amounts. It is for people aged 18 or over.',
+    body: 'What you write to it is sent to Google Gemini for processing. It can be wrong, so check important amounts. It is for people aged 18 or over.',
   },
   deletion: {
     title: 'You decide',

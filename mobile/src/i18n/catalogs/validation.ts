@@ -62,13 +62,13 @@ const en: typeof es = {
   email_required: 'Enter your e-mail.',
   email_invalid: 'Check the e-mail. Example: you@mail.com',
   client_label_required: 'Enter who you are charging.',
-  client_label_too_long: 'A name has at most 60 characters.',
-  concept_too_long: 'A concept has at most 120 characters.',
+  client_label_too_long: 'Use at most 60 characters.',
+  concept_too_long: 'Use at most 120 characters.',
   id_has_check_digit: "Enter only the ID number, without the RIF's last digit.",
   bank_required: 'Choose your bank.',
   payment_above_balance: "A payment can't exceed the balance.",
   amount_below_payments: "The amount can't be less than what was already paid.",
-  reference_too_long: 'A reference has at most 30 characters.',
+  reference_too_long: 'Use at most 30 characters.',
   unknown: 'Check this field.',
 };
 

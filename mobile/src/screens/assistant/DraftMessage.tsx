@@ -2,7 +2,6 @@ import {
   convertToBs,
   createQuote,
   formatBs,
-  formatDay,
   selectDraftRate,
   type AssistantMessage,
   type DraftReply,
@@ -16,17 +15,16 @@ import Banner from '../../components/common/Banner';
 import Button from '../../components/common/Button';
 import ButtonRow from '../../components/common/ButtonRow';
 import { useToast } from '../../components/common/toastContext';
+import StaleRateBanner from '../../components/requests/StaleRateBanner';
 import { useMarkDraftSaved } from '../../hooks/assistant/useMarkDraftSaved';
 import { useCreateRequest } from '../../hooks/requests/useCreateRequest';
 import { useRequest } from '../../hooks/requests/useRequest';
 import { useRates } from '../../hooks/useRates';
-import { useLanguage } from '../../i18n/useLanguage';
 
 type Props = { message: AssistantMessage; draft: DraftReply };
 
 export default function DraftMessage({ message, draft }: Props) {
   const { t } = useTranslation();
-  const language = useLanguage();
   const navigation = useNavigation();
   const showToast = useToast();
   const createRequest = useCreateRequest();
@@ -94,14 +92,7 @@ export default function DraftMessage({ message, draft }: Props) {
           })}
         />
       )}
-      {rate.isStale && (
-        <Banner
-          tone="warning"
-          message={t('requests.staleRate', {
-            day: formatDay(rate.valueDate, 'short', language),
-          })}
-        />
-      )}
+      <StaleRateBanner rate={rate} />
       {errorMessage !== null && <Banner tone="error" message={errorMessage} />}
       <ButtonRow>
         <Button
