@@ -1,7 +1,7 @@
 import type { ForeignCurrency } from '../money/currency';
 import type { RateType } from '../rates/rateTypes';
 
-export type RequestStatus = 'pending' | 'paid';
+type RequestStatus = 'pending' | 'paid';
 
 /** The frozen price of a request. Its fields are always written together. */
 export type Quote = {

@@ -34,7 +34,7 @@ async function swipeRow(
   const row = getButton(page, /^Panadería/);
   return direction === 'right'
     ? dragAcross(row, 0.1, 0.7)
-    : dragAcross(row, 0.9, 0.3);
+    : dragAcross(row, 0.7, 0.1);
 }
 
 export const scenes: Scene[] = [

@@ -118,3 +118,16 @@ test('dismissing the sheet with a typed amount asks first', async () => {
 
   expect(await screen.findByText('Leave without saving?')).toBeVisible();
 });
+
+test('Undo of a payment made at a higher rate leaves the request pending', async () => {
+  const earlierPayment = buildPayment({ amountBs: 750, rateUsed: 40 });
+  const app = await launchDetail([earlierPayment]);
+  await pressButton('Remove payment of 750,00 Bs');
+  await waitForRequests(app, [{ payments: [] }]);
+
+  await pressButton('Undo');
+
+  await waitForRequests(app, [
+    { status: 'pending', payments: [earlierPayment] },
+  ]);
+});
