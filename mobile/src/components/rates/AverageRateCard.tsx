@@ -42,7 +42,7 @@ export default function AverageRateCard({
         <StyledText aria-hidden variant="caption" color="tertiary">
           {t('common.rateType.BCV')}
         </StyledText>
-        <GapArm />
+        <GapLineSegment />
         <View
           style={tw`shrink flex-row flex-wrap items-center justify-center gap-x-1`}
         >
@@ -53,7 +53,7 @@ export default function AverageRateCard({
             {formatGap(gap, language)}
           </StyledText>
         </View>
-        <GapArm isMirrored />
+        <GapLineSegment isMirrored />
         <StyledText aria-hidden variant="caption" color="tertiary">
           {t('common.rateType.P2P')}
         </StyledText>
@@ -63,7 +63,7 @@ export default function AverageRateCard({
 }
 
 /** Half of the dimension line that spans the gap. */
-function GapArm({ isMirrored = false }: { isMirrored?: boolean }) {
+function GapLineSegment({ isMirrored = false }: { isMirrored?: boolean }) {
   return (
     <View
       style={[

@@ -6,7 +6,7 @@ import StyledText from '../common/StyledText';
 
 type Props = { rateKey: RateKey };
 
-/** Stands for a rate whose source the server has never reached. */
+/** Placeholder for a rate whose source the server has never reached. */
 export default function MissingRateCard({ rateKey }: Props) {
   const { t } = useTranslation();
   return (

@@ -23,7 +23,7 @@ const es = {
   newRequest: 'Cobrar',
   shareLabel: 'Compartir las tasas de hoy',
   myDetails: 'Mis datos',
-  myDetailsLabel: 'Compartir mis datos de Pago Móvil',
+  myDetailsLabel: 'Compartir mis datos de pago móvil',
   messageTitle: 'Tasas del {{day}}',
   messageFooter: 'Solo de referencia. Vía Morocota.',
   disclaimer:
