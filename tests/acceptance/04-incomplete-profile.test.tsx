@@ -16,7 +16,7 @@ test('Send prompts for the payment profile, then opens WhatsApp with bank, ID an
   await pressButton('Send');
 
   expect(
-    await screen.findByText('Complete your payment profile'),
+    await screen.findByText('Complete your Pago Móvil details'),
   ).toBeVisible();
   expect(app.sharing.getOpenedUrls()).toEqual([]);
 

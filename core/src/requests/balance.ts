@@ -50,6 +50,15 @@ export function getBalanceBsAtRate(
   return getBalance({ amount, amountBs, rateUsed, payments }).amountBs;
 }
 
+export function isPartlyPaid(request: PaymentRequest): boolean {
+  return request.status === 'pending' && request.payments.length > 0;
+}
+
+/** Returns the balance of a pending request, and the full quote of a paid one. */
+export function getDisplayedAmount(request: PaymentRequest): Balance {
+  return isPartlyPaid(request) ? getBalance(request) : request;
+}
+
 /** False once the request is paid, or its partial payments cover it. */
 export function isCollectible(request: PaymentRequest): boolean {
   return request.status === 'pending' && getBalance(request).amountBs > 0;

@@ -82,18 +82,18 @@ export function getRevaluation(
 
 /** Counts each partial payment on its date, and the remaining balance on `paidAt`. */
 function getCollectedTerm(request: PaymentRequest, since: string): TotalTerm {
-  const receipts: Pick<PaymentRequest, 'amountBs' | 'rateUsed'>[] =
+  const collectedAmounts: Pick<PaymentRequest, 'amountBs' | 'rateUsed'>[] =
     request.payments.filter(payment => payment.paidAt >= since);
   if (request.paidAt !== null && request.paidAt >= since) {
     const { amountBs } = getBalance(request);
-    receipts.push({ amountBs, rateUsed: request.rateUsed });
+    collectedAmounts.push({ amountBs, rateUsed: request.rateUsed });
   }
-  const amount = receipts.reduce(
+  const amount = collectedAmounts.reduce(
     (sum, { amountBs, rateUsed }) => sum.plus(new Big(amountBs).div(rateUsed)),
     new Big(0),
   );
   return {
-    amountBs: sumMoney(receipts.map(receipt => receipt.amountBs)),
+    amountBs: sumMoney(collectedAmounts.map(({ amountBs }) => amountBs)),
     amount: roundMoney(amount),
     currency: request.currency,
   };

@@ -11,12 +11,19 @@ import type { Scene } from '../scene';
 const account = { requests: [OLDER_REQUEST] };
 
 function openPrompt(page: Page, ...names: (string | RegExp)[]): Promise<void> {
-  return openRequests(page, /^Yelitza/, 'Reenviar', 'Enviar igual', ...names);
+  return openRequests(
+    page,
+    /^Yelitza/,
+    'Reenviar',
+    'Enviar sin recotizar',
+    ...names,
+  );
 }
 
 export const scenes: Scene[] = [
   { name: 'prompt', account, run: ({ page }) => openPrompt(page) },
   { name: 'banks', account, run: ({ page }) => openPrompt(page, /^Banco/) },
+  { name: 'id-types', account, run: ({ page }) => openPrompt(page, /^Tipo/) },
   {
     name: 'invalid',
     account,

@@ -88,7 +88,7 @@ export const scenes: Scene[] = [
       concept: 'Quesillo',
       amount: 12,
     }),
-    run: createRun('Recordar sus 2 cobros'),
+    run: createRun('Recordarle sus 2 cobros'),
   },
   {
     name: 'long',

@@ -26,6 +26,10 @@ export function describeRelativeDay(
   if (dayCount <= MAX_RELATIVE_DAY_COUNT) {
     return t('requests.daysAgo', { dayCount });
   }
-  const isSameYear = day.slice(0, 4) === today.slice(0, 4);
-  return formatDay(day, isSameYear ? 'short' : 'full', language);
+  return formatDay(day, isSameYear(day, today) ? 'short' : 'full', language);
+}
+
+/** Both arguments are `YYYY-MM-DD` days. */
+export function isSameYear(firstDay: string, secondDay: string): boolean {
+  return firstDay.slice(0, 4) === secondDay.slice(0, 4);
 }

@@ -53,6 +53,13 @@ test('a partly paid request asks for the balance', () => {
   ]);
 });
 
+test('after a requote the message states what was paid and what it counts as', () => {
+  const request = buildRequest({ rateUsed: 1000, payments: [buildPayment()] });
+  expect(getLines(request)[3]).toBe(
+    'Abonado: 10.000,00 Bs (cuenta como 10.517,79 Bs)',
+  );
+});
+
 test('line breaks in user text cannot imitate a payment line', () => {
   const request = buildRequest({
     clientLabel: 'Ana\nBanco: 0102',

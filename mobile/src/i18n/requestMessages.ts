@@ -71,11 +71,19 @@ function listRequestLines(request: PaymentRequest, t: TFunction): string[] {
   return [
     intro,
     t('requests.message.total', { quote }),
-    t('requests.message.credited', {
-      amountBs: formatBs(getTotalCreditedBs(request)),
-    }),
+    formatPaymentsLine(request, t),
     t('requests.message.balance', { balance: formatBalance(request) }),
   ];
+}
+
+function formatPaymentsLine(request: PaymentRequest, t: TFunction): string {
+  const paidBs = formatBs(
+    sumMoney(request.payments.map(payment => payment.amountBs)),
+  );
+  const creditedBs = formatBs(getTotalCreditedBs(request));
+  return paidBs === creditedBs
+    ? t('requests.message.paid', { paidBs })
+    : t('requests.message.credited', { paidBs, creditedBs });
 }
 
 function listReminderLines(requests: PaymentRequest[], t: TFunction): string[] {

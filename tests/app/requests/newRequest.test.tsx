@@ -12,6 +12,7 @@ import {
   ANA_REQUEST,
   fillNewRequest,
   fillPaymentProfile,
+  findRow,
   getPastInstant,
   launchWithRequests,
   readRequests,
@@ -60,7 +61,7 @@ test('from Rates, a request to a known client takes 3 taps and the amount', asyn
   await pressButton('Ana');
   await pressButton('Send via WhatsApp');
 
-  expect(screen.queryByText('Complete your payment profile')).toBeNull();
+  expect(screen.queryByText('Complete your Pago Móvil details')).toBeNull();
   const { chatUrl, text } = await waitForWhatsApp(app);
   expect(chatUrl).toBe('https://wa.me/584141234567');
   expect(text).toContain('547,50 Bs');
@@ -216,6 +217,20 @@ describe('leaving', () => {
     await pressButton('Go back');
 
     expect(screen.getByLabelText('Client')).toHaveDisplayValue('Ana');
+  });
+
+  test('Back is ignored while the form is being saved', async () => {
+    const app = await launchWithRequests();
+    app.network.intercept(':commit', 'hang');
+    await fillNewRequest();
+    await pressButton('Save');
+
+    await pressButton('Back');
+
+    expect(screen.queryByText('Leave without saving?')).toBeNull();
+    await screen.findByRole('button', { name: 'Mark paid' });
+    await pressButton('Back');
+    expect(await findRow('Ana')).toBeVisible();
   });
 
   test('a changed form closes once the user confirms', async () => {

@@ -112,7 +112,7 @@ describe('the reminder', () => {
     };
     const app = await launchDetail(ANA_REQUEST, secondRequest, namesakeRequest);
 
-    await pressButton('Remind of 2 requests');
+    await pressButton('Send reminder (2 requests)');
     await pressButton('Remind');
 
     const { chatUrl, text } = await waitForWhatsApp(app);
@@ -127,10 +127,24 @@ describe('the reminder', () => {
     ]);
   });
 
+  test('closes its sheet before the share sheet opens', async () => {
+    const app = await launchDetail(ANA_REQUEST, secondRequest);
+    app.sharing.setIsWhatsAppInstalled(false);
+    jest
+      .spyOn(app.sharing, 'openShareSheet')
+      .mockReturnValue(new Promise(() => {}));
+
+    await pressButton('Send reminder (2 requests)');
+    await pressButton('Remind');
+
+    await waitFor(() => expect(app.sharing.openShareSheet).toHaveBeenCalled());
+    await waitFor(() => expect(screen.queryByText('Reminder')).toBeNull());
+  });
+
   test('can requote the older requests first', async () => {
     const app = await launchDetail(OLDER_REQUEST, secondRequest);
 
-    await pressButton('Remind of 2 requests');
+    await pressButton('Send reminder (2 requests)');
     await pressControl('switch', /^Requote older/);
     await pressButton('Remind');
 

@@ -94,7 +94,7 @@ test('search ignores accents, totals its matches and offers the client’s remin
   expect(queryRows()).toHaveLength(2);
   expect(screen.getByText('1.095,00 Bs')).toBeVisible();
   expect(
-    screen.getByRole('button', { name: 'Remind of 2 requests' }),
+    screen.getByRole('button', { name: 'Send reminder (2 requests)' }),
   ).toBeVisible();
 });
 

@@ -14,6 +14,7 @@ import { tw } from '../../theme';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import StyledText from '../common/StyledText';
+import { useResultAnnouncement } from '../common/useResultAnnouncement';
 import FigureTile from './FigureTile';
 import { formatUsdTotal } from './formatUsdTotal';
 
@@ -33,6 +34,8 @@ export default function MatchesCard({
   onRemind,
 }: Props) {
   const { t } = useTranslation();
+  const countText = t('requests.list.matchCount', { count: matches.length });
+  useResultAnnouncement(countText);
   const collected = getCollectedTotal(matches, rates);
   const renderTotal = (label: string, total: Total) => (
     <FigureTile
@@ -45,7 +48,7 @@ export default function MatchesCard({
   return (
     <Card isHighlighted style={tw`gap-2 p-3`}>
       <StyledText color="secondary" aria-live="polite">
-        {t('requests.list.matchCount', { count: matches.length })}
+        {countText}
       </StyledText>
       <View style={tw`flex-row flex-wrap gap-2`}>
         {listPending(matches).length > 0 &&

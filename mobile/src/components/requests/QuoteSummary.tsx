@@ -4,12 +4,15 @@ import { View } from 'react-native';
 import { describeRate, type AppliedRate } from '../../i18n/describeRate';
 import { tw } from '../../theme';
 import StyledText from '../common/StyledText';
+import { useResultAnnouncement } from '../common/useResultAnnouncement';
 
 type Props = { rate: AppliedRate | null; amountBs: number | null };
 
 /** The Bs amount of the request form, beside the rate that explains it. */
 export default function QuoteSummary({ rate, amountBs }: Props) {
   const { t } = useTranslation();
+  const amountText = amountBs === null ? null : formatBs(amountBs);
+  useResultAnnouncement(amountText);
   return (
     <View
       accessible
@@ -24,7 +27,7 @@ export default function QuoteSummary({ rate, amountBs }: Props) {
         color={amountBs === null ? 'tertiary' : 'accent'}
         style={tw`text-[20px]`}
       >
-        {amountBs === null ? '— Bs' : formatBs(amountBs)}
+        {amountText ?? '— Bs'}
       </StyledText>
     </View>
   );

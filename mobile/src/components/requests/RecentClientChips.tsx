@@ -25,13 +25,13 @@ export default function RecentClientChips({ clients, onSelect }: Props) {
   );
 }
 
-/** Distinguishes namesakes by the last digits of their phones. */
+/** Distinguishes equal labels by the last digits of their phones. */
 function getChipLabel(client: Client, clients: Client[]): string {
   const { clientLabel, clientPhone } = client;
-  const hasNamesake = clients.some(
+  const hasDuplicateLabel = clients.some(
     other => other !== client && other.clientLabel === clientLabel,
   );
-  return hasNamesake && clientPhone !== null
+  return hasDuplicateLabel && clientPhone !== null
     ? `${clientLabel} · ${clientPhone.slice(-4)}`
     : clientLabel;
 }

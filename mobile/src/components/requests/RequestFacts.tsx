@@ -10,7 +10,10 @@ import {
 } from '@morocota/core';
 import { useTranslation } from 'react-i18next';
 import { describeRate } from '../../i18n/describeRate';
-import { describeRelativeDay } from '../../i18n/describeRelativeDay';
+import {
+  describeRelativeDay,
+  isSameYear,
+} from '../../i18n/describeRelativeDay';
 import { useLanguage } from '../../i18n/useLanguage';
 import DetailRow from '../common/DetailRow';
 import RowGroup from '../common/RowGroup';
@@ -25,7 +28,7 @@ export default function RequestFacts({ request, now }: Props) {
 
   function formatInstant(instant: string): string {
     const day = getCaracasDay(instant);
-    const style = day.slice(0, 4) === today.slice(0, 4) ? 'medium' : 'full';
+    const style = isSameYear(day, today) ? 'medium' : 'full';
     const dayText = capitalizeText(formatDay(day, style, language));
     return `${dayText}, ${formatTime(instant, language)}`;
   }

@@ -1,7 +1,6 @@
 import { isCollectible, type PaymentRequest } from '@morocota/core';
 import Check from 'lucide-react-native/icons/check';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import Button from '../common/Button';
 import ButtonRow from '../common/ButtonRow';
@@ -11,7 +10,7 @@ type Props = {
   request: PaymentRequest;
   isSending: boolean;
   onSend: () => void;
-  onToggleStatus: () => void;
+  onMarkPaid: () => void;
   onDone: () => void;
 };
 
@@ -19,24 +18,14 @@ export default function RequestFooter({
   request,
   isSending,
   onSend,
-  onToggleStatus,
+  onMarkPaid,
   onDone,
 }: Props) {
   const { t } = useTranslation();
   const isNarrowScreen = useIsNarrowScreen();
-  // Reopen is not where Mark paid was, so a double tap cannot undo it.
+  // Reopen is in the content: here, a double tap would also hit the button that replaces it.
   if (request.status === 'paid') {
-    return (
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          icon={Undo2}
-          label={t('requests.reopen')}
-          onPress={onToggleStatus}
-        />
-        <Button label={t('requests.done')} onPress={onDone} />
-      </ButtonRow>
-    );
+    return <Button label={t('requests.done')} onPress={onDone} />;
   }
   return (
     <ButtonRow>
@@ -51,7 +40,7 @@ export default function RequestFooter({
       <Button
         icon={isNarrowScreen ? undefined : Check}
         label={t('requests.markPaid')}
-        onPress={onToggleStatus}
+        onPress={onMarkPaid}
       />
     </ButtonRow>
   );

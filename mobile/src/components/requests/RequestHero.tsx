@@ -1,7 +1,8 @@
 import {
   formatDecimal,
   formatMoney,
-  getBalance,
+  getDisplayedAmount,
+  isPartlyPaid,
   type PaymentRequest,
 } from '@morocota/core';
 import { useTranslation } from 'react-i18next';
@@ -16,8 +17,7 @@ type Props = { request: PaymentRequest; isSyncPending: boolean };
 export default function RequestHero({ request, isSyncPending }: Props) {
   const { t } = useTranslation();
   const { status, currency, clientLabel } = request;
-  const isPartlyPaid = status === 'pending' && request.payments.length > 0;
-  const balance = isPartlyPaid ? getBalance(request) : request;
+  const balance = getDisplayedAmount(request);
   const amount = formatMoney(balance.amount, currency);
 
   return (
@@ -38,7 +38,9 @@ export default function RequestHero({ request, isSyncPending }: Props) {
         maxFontSize={38}
       />
       <StyledText color="secondary" align="center">
-        {isPartlyPaid ? t('requests.detail.balance', { amount }) : amount}
+        {isPartlyPaid(request)
+          ? t('requests.detail.balance', { amount })
+          : amount}
         {` · ${clientLabel}`}
       </StyledText>
     </View>

@@ -3,7 +3,8 @@ import {
   formatCompactMoney,
   formatDecimal,
   formatMoney,
-  getBalance,
+  getDisplayedAmount,
+  isPartlyPaid,
   type Language,
   type PaymentRequest,
 } from '@morocota/core';
@@ -33,10 +34,9 @@ export function describeRequestRow(
   t: TFunction,
 ): RowText {
   const { clientLabel, concept, currency, status, paidAt, createdAt } = request;
-  const isPartlyPaid = status === 'pending' && request.payments.length > 0;
-  const balance = isPartlyPaid ? getBalance(request) : request;
+  const balance = getDisplayedAmount(request);
   const amountBs = formatBs(balance.amountBs);
-  const amount = isPartlyPaid
+  const amount = isPartlyPaid(request)
     ? t('requests.list.balanceOf', {
         balance: formatDecimal(balance.amount),
         amount: formatCompactMoney(request.amount, currency),

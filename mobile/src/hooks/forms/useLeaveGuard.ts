@@ -13,18 +13,21 @@ type LeaveGuard = {
   allowLeaving: () => void;
 };
 
-/** Asks before the back button, gesture or key removes a changed form. */
-export function useLeaveGuard(isDirty: boolean): LeaveGuard {
+/**
+ * Asks before the back button, gesture or key removes a changed form. While
+ * `isSaving` it ignores them, since the save then navigates from this screen.
+ */
+export function useLeaveGuard(isDirty: boolean, isSaving: boolean): LeaveGuard {
   const navigation = useNavigation();
   const isAllowedRef = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
   );
 
-  usePreventRemove(isDirty, ({ data }) => {
+  usePreventRemove(isDirty || isSaving, ({ data }) => {
     if (isAllowedRef.current) {
       navigation.dispatch(data.action);
-    } else {
+    } else if (!isSaving) {
       Keyboard.dismiss();
       setBlockedAction(data.action);
     }

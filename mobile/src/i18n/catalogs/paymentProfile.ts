@@ -22,7 +22,7 @@ const es = {
 
 const en: typeof es = {
   title: 'My Pago Móvil',
-  promptTitle: 'Complete your payment profile',
+  promptTitle: 'Complete your Pago Móvil details',
   intro:
     'These details go in every request, so your client knows where to pay you.',
   prompt:
@@ -32,14 +32,14 @@ const en: typeof es = {
   bankPlaceholder: 'Choose your bank',
   bankSearch: 'Search by name or code',
   idType: 'Type',
-  idTypeName: { V: 'Venezuelan', E: 'Foreigner', J: 'Company' },
+  idTypeName: { V: 'Venezuelan', E: 'Foreign resident', J: 'Company' },
   nationalId: 'ID number',
   taxId: 'RIF',
   phone: 'Pago Móvil phone',
   preview: 'What your client will see',
   save: 'Save',
   saveAndSend: 'Save and send',
-  saved: 'Payment profile saved',
+  saved: 'Pago Móvil details saved',
 };
 
 export default { es, en };

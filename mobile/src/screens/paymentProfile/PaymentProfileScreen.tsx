@@ -46,8 +46,11 @@ export default function PaymentProfileScreen({
     createFormInput(profile),
   );
   const { reset, formState } = form;
-  const leaveGuard = useLeaveGuard(formState.isDirty);
   const submission = useSubmission<'save'>();
+  const leaveGuard = useLeaveGuard(
+    formState.isDirty,
+    submission.activeName !== null,
+  );
   const saveProfile = useSavePaymentProfile();
   const sendRequests = useSendRequests();
   const { sendText } = useWhatsApp();

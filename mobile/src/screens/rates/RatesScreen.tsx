@@ -10,6 +10,7 @@ import BrandMark from '../../components/common/BrandMark';
 import EmptyState from '../../components/common/EmptyState';
 import OfflineBanner from '../../components/common/OfflineBanner';
 import StyledText from '../../components/common/StyledText';
+import { REFRESH_COLORS } from '../../components/common/refreshColors';
 import RateCardGrid from '../../components/rates/RateCardGrid';
 import RatesPlaceholder from '../../components/rates/RatesPlaceholder';
 import ShortcutButton from '../../components/rates/ShortcutButton';
@@ -20,7 +21,7 @@ import { useRates } from '../../hooks/useRates';
 import { useWhatsApp } from '../../hooks/useWhatsApp';
 import { formatRatesMessage } from '../../i18n/rateTexts';
 import type { TabScreenProps } from '../../navigation/routes';
-import { colors, tw } from '../../theme';
+import { tw } from '../../theme';
 import VersionNotice from '../profile/VersionNotice';
 import TabScreenLayout from '../TabScreenLayout';
 
@@ -50,9 +51,7 @@ export default function RatesScreen({ navigation }: TabScreenProps<'Rates'>) {
         <RefreshControl
           refreshing={isRefreshing && overview !== null}
           onRefresh={refresh}
-          tintColor={colors.accent}
-          colors={[colors.accent]}
-          progressBackgroundColor={colors.raised}
+          {...REFRESH_COLORS}
         />
       }
     >

@@ -25,8 +25,11 @@ export default function EditRequestForm({ request }: Props) {
   const navigation = useNavigation();
   const requestForm = useRequestForm(request, request);
   const { form, quote, isQuoteKept } = requestForm;
-  const leaveGuard = useLeaveGuard(form.formState.isDirty);
   const submission = useSubmission<'save'>();
+  const leaveGuard = useLeaveGuard(
+    form.formState.isDirty,
+    submission.activeName !== null,
+  );
   const { editRequest } = useRequestEdits();
   const showToast = useToast();
   const isPaid = request.status === 'paid';

@@ -10,7 +10,7 @@ import { tw } from '../../theme';
 
 type Props = { status: ReadStatus };
 
-/** Stands in for a request that is loading, unreachable or deleted. */
+/** Placeholder for a request that is loading, unreachable or deleted. */
 export default function MissingRequestState({ status }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -40,8 +40,11 @@ export default function NewRequestScreen({
   const requestForm = useRequestForm(prefill ?? {}, null);
   const { form, quote } = requestForm;
   const recentClients = useRecentClients();
-  const leaveGuard = useLeaveGuard(form.formState.isDirty);
   const submission = useSubmission<NewRequestAction>();
+  const leaveGuard = useLeaveGuard(
+    form.formState.isDirty,
+    submission.activeName !== null,
+  );
   const createRequest = useCreateRequest();
   const markDraftSaved = useMarkDraftSaved();
   const sendOrPrompt = useSendOrPrompt();

@@ -5,12 +5,14 @@ import {
   formatMoney,
   formatSignedMoney,
   getBalance,
+  getCurrencyLabel,
   parsePaymentBs,
   subtractMoney,
   type PaymentEntry,
   type PaymentFormInput,
   type PaymentRequest,
 } from '@morocota/core';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -19,10 +21,11 @@ import AmountField from '../../components/common/AmountField';
 import BottomSheet from '../../components/common/BottomSheet';
 import Button from '../../components/common/Button';
 import ButtonRow from '../../components/common/ButtonRow';
-import CurrencyPicker from '../../components/common/CurrencyPicker';
+import Chip from '../../components/common/Chip';
 import StyledText from '../../components/common/StyledText';
 import TextField from '../../components/common/TextField';
 import { useToast } from '../../components/common/toastContext';
+import { useResultAnnouncement } from '../../components/common/useResultAnnouncement';
 import { hasVisibleError } from '../../components/forms/errorVisibility';
 import LeavePrompt from '../../components/forms/LeavePrompt';
 import SaveErrorBanner from '../../components/forms/SaveErrorBanner';
@@ -57,10 +60,16 @@ export default function PaymentSheet({ request: liveRequest, onClose }: Props) {
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
 
   const currency = currencyField.value;
+  const otherCurrency = currency === 'VES' ? request.currency : 'VES';
   const balance = getBalance(request);
   const payment = parsePaymentBs(amountField.value, currency, request);
   const paymentBs = payment.ok ? payment.value : 0;
   const hasInput = amountField.value !== '' || referenceField.value !== '';
+  const handleClose = hasInput ? () => setIsConfirmingClose(true) : onClose;
+  const settlementNote = coversBalance(request, paymentBs)
+    ? t('requests.detail.payment.settles')
+    : null;
+  useResultAnnouncement(settlementNote);
 
   async function savePayment(entry: PaymentEntry): Promise<void> {
     const result = await addPayment(request, entry);
@@ -80,7 +89,7 @@ export default function PaymentSheet({ request: liveRequest, onClose }: Props) {
     <BottomSheet
       isVisible
       title={t('requests.detail.payment.add')}
-      onClose={hasInput ? () => setIsConfirmingClose(true) : onClose}
+      onClose={handleClose}
       footer={
         isConfirmingClose ? (
           <LeavePrompt
@@ -94,7 +103,7 @@ export default function PaymentSheet({ request: liveRequest, onClose }: Props) {
               <Button
                 variant="secondary"
                 label={t('common.dismiss')}
-                onPress={onClose}
+                onPress={handleClose}
               />
               <Button
                 label={t('requests.detail.payment.save')}
@@ -115,10 +124,14 @@ export default function PaymentSheet({ request: liveRequest, onClose }: Props) {
         label={t('requests.detail.payment.amount')}
         currency={currency}
         accessory={
-          <CurrencyPicker
-            currencies={['VES', request.currency]}
-            value={currency}
-            onChange={currencyField.onChange}
+          <Chip
+            icon={ArrowLeftRight}
+            label={getCurrencyLabel(currency)}
+            aria-label={t('requests.detail.payment.switchCurrency', {
+              currency: getCurrencyLabel(currency),
+              otherCurrency: getCurrencyLabel(otherCurrency),
+            })}
+            onPress={() => currencyField.onChange(otherCurrency)}
           />
         }
       />
@@ -141,9 +154,9 @@ export default function PaymentSheet({ request: liveRequest, onClose }: Props) {
           color="accent"
         />
       </View>
-      {coversBalance(request, paymentBs) && (
+      {settlementNote !== null && (
         <StyledText color="increase" aria-live="polite">
-          {t('requests.detail.payment.settles')}
+          {settlementNote}
         </StyledText>
       )}
       <TextField

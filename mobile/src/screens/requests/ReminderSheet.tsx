@@ -63,8 +63,9 @@ export default function ReminderSheet({ client, onClose }: Props) {
       submission.setErrorMessage(failure.errorMessage);
       return;
     }
-    await sendOrPrompt(listedDebts);
+    // iOS freezes if a Modal unmounts while it presents the share sheet.
     onClose();
+    await sendOrPrompt(listedDebts);
   }
 
   const requoteLabel = t('requests.detail.reminder.requote');

@@ -9,10 +9,13 @@ import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../components/common/Banner';
+import MenuRow from '../../components/common/MenuRow';
 import RoundButton from '../../components/common/RoundButton';
+import RowGroup from '../../components/common/RowGroup';
 import DeleteRequestSheet from '../../components/requests/DeleteRequestSheet';
 import OlderRateNotice from '../../components/requests/OlderRateNotice';
 import PaymentList from '../../components/requests/PaymentList';
@@ -59,6 +62,10 @@ export default function RequestDetail({ request, isSyncPending }: Props) {
     }
   }
 
+  function handleToggleStatus(): void {
+    runAction('toggleStatus', () => toggleStatus(request));
+  }
+
   function handleDelete(): void {
     navigation.goBack();
     deleteRequest(request);
@@ -88,9 +95,7 @@ export default function RequestDetail({ request, isSyncPending }: Props) {
           request={request}
           isSending={activeName === 'send'}
           onSend={handleSend}
-          onToggleStatus={() =>
-            runAction('toggleStatus', () => toggleStatus(request))
-          }
+          onMarkPaid={handleToggleStatus}
           onDone={navigation.goBack}
         />
       }
@@ -118,6 +123,16 @@ export default function RequestDetail({ request, isSyncPending }: Props) {
           request={request}
           onRemove={payment => removePayment(request, payment)}
         />
+      )}
+      {request.status === 'paid' && (
+        <RowGroup>
+          <MenuRow
+            icon={Undo2}
+            label={t('requests.reopen')}
+            accessory={null}
+            onPress={handleToggleStatus}
+          />
+        </RowGroup>
       )}
       {isOwed && (
         <RequestTools

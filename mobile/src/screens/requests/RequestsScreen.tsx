@@ -7,6 +7,7 @@ import {
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, RefreshControl } from 'react-native';
+import { REFRESH_COLORS } from '../../components/common/refreshColors';
 import DeleteRequestSheet from '../../components/requests/DeleteRequestSheet';
 import NewRequestButton from '../../components/requests/NewRequestButton';
 import OlderRequestsFooter from '../../components/requests/OlderRequestsFooter';
@@ -17,7 +18,7 @@ import { useRequestList } from '../../hooks/requests/useRequestList';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
 import type { TabScreenProps } from '../../navigation/routes';
-import { colors, tw } from '../../theme';
+import { tw } from '../../theme';
 import TabScreenLayout from '../TabScreenLayout';
 import ListEmptyState from './ListEmptyState';
 import ListHeader from './ListHeader';
@@ -88,9 +89,7 @@ export default function RequestsScreen({
           <RefreshControl
             refreshing={activeName === 'refresh'}
             onRefresh={() => runAction('refresh', recent.refresh)}
-            tintColor={colors.accent}
-            colors={[colors.accent]}
-            progressBackgroundColor={colors.raised}
+            {...REFRESH_COLORS}
           />
         }
         ListHeaderComponent={

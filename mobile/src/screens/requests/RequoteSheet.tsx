@@ -54,8 +54,9 @@ export default function RequoteSheet({
   const amount = formatMoney(before.amount, request.currency);
 
   async function sendRequest(sentRequest: PaymentRequest): Promise<void> {
-    await sendOrPrompt([sentRequest]);
+    // iOS freezes if a Modal unmounts while it presents the share sheet.
     onClose();
+    await sendOrPrompt([sentRequest]);
   }
 
   async function saveQuote(): Promise<void> {

@@ -32,8 +32,8 @@ const en: typeof es = {
     conflict:
       "The server didn't accept the change. The request may have changed on another device.",
     deleted: 'The request was deleted on another device.',
-    refused: "The server didn't accept the change. Try again.",
-    storage: "Couldn't save on this phone. Free up space and try again.",
+    refused: "The server didn't accept the change, try again",
+    storage: "Couldn't save on this phone. Free up space, then try again",
   },
   rejected: {
     create: "The request wasn't saved",
