@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import Banner from '../../components/common/Banner';
 import OfflineBanner from '../../components/common/OfflineBanner';
 import Placeholder from '../../components/common/Placeholder';
+import PlaceholderGroup from '../../components/common/PlaceholderGroup';
 import FilterBar from '../../components/requests/FilterBar';
 import MatchesCard from '../../components/requests/MatchesCard';
 import OwedCard from '../../components/requests/OwedCard';
@@ -50,7 +51,11 @@ export default function ListHeader({
         />
       )}
       <RejectedChanges />
-      {!isSearchOpen && recent.isLoading && <Placeholder style={tw`h-50`} />}
+      {!isSearchOpen && recent.isLoading && (
+        <PlaceholderGroup>
+          <Placeholder style={tw`h-50`} />
+        </PlaceholderGroup>
+      )}
       {!isSearchOpen && recent.isLoaded && hasRequests && (
         <OwedCard requests={recent.requests} rates={rates} now={now} />
       )}
