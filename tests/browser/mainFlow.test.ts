@@ -62,7 +62,7 @@ test('a new address signs in, converts, sends a request and swipes it to paid', 
   await fillField(phone, 'Teléfono (opcional)', '+58 414-1234567');
   await clickButton(phone, 'Enviar por WhatsApp');
 
-  await clickButton(phone, 'Banco');
+  await clickButton(phone, /^Banco:/);
   await clickControl(phone, 'radio', /Banesco/);
   await fillField(phone, 'Cédula', '12345678');
   await fillField(phone, 'Teléfono afiliado', '04125550100');
