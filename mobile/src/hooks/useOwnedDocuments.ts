@@ -30,12 +30,9 @@ export function useOwnedDocuments<Data>(
   const { documents, syncStatuses, isRestored, lists } =
     useCollection(collection);
   const isLoaded = name in lists;
-  const listQuery = {
-    ...createListQuery(useUserData(), query),
-    enabled: !isCacheSufficient || (isRestored && !isLoaded),
-  };
+  const listQuery = createListQuery(useUserData(), query);
   return {
-    ...useReadStatus(listQuery, isRestored, isLoaded),
+    ...useReadStatus(listQuery, isRestored, isLoaded, isCacheSufficient),
     documents: useMatchingDocuments<Data>(documents, filters),
     syncStatuses,
   };

@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
-import { useCallback, useEffect } from 'react';
+import { useCallback, useContext, useEffect } from 'react';
 import type { RefreshQuery } from '../store/documents/documentQueries';
 import { hasLastFetchFailed } from './hasLastFetchFailed';
+import { PreloadContext } from './preloadContext';
 
 export type ReadStatus = {
   /** The server's answer is known, from the cache or from a fetch. */
@@ -18,8 +19,15 @@ export function useReadStatus(
   query: RefreshQuery,
   isRestored: boolean,
   isLoaded: boolean,
+  isCacheSufficient: boolean = false,
 ): ReadStatus {
-  const result = useQuery(query);
+  // A preloaded tab fills an empty cache, for offline use, and refreshes nothing.
+  const isPreloaded = useContext(PreloadContext);
+  const shouldRefresh = !isCacheSufficient && !isPreloaded;
+  const result = useQuery({
+    ...query,
+    enabled: shouldRefresh || (isRestored && !isLoaded),
+  });
   const { refetch } = result;
   const hasFailed = hasLastFetchFailed(result);
   const refresh = useCallback(

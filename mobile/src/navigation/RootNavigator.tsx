@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import { useSession } from '../hooks/useSession';
 import { colors } from '../theme';
-import RequestPrefetch from './RequestPrefetch';
+
 import SignedInNavigator from './SignedInNavigator';
 import SignedOutNavigator from './SignedOutNavigator';
 
@@ -19,7 +19,6 @@ export default function RootNavigator() {
   return (
     <NavigationContainer theme={NAVIGATION_THEME}>
       {status === 'signedIn' ? <SignedInNavigator /> : <SignedOutNavigator />}
-      {status === 'signedIn' && <RequestPrefetch />}
     </NavigationContainer>
   );
 }

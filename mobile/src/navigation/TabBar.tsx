@@ -4,12 +4,14 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import StyledText from '../components/common/StyledText';
 import Touchable from '../components/common/Touchable';
 import { colors, tw } from '../theme';
 import type { TabRoutes } from './routes';
+import { useTabPreload } from './useTabPreload';
 
 const ICONS: Record<keyof TabRoutes, LucideIcon> = {
   Rates: ChartLine,
@@ -25,7 +27,7 @@ export default function TabBar({
   navigation,
   insets,
 }: BottomTabBarProps) {
-  const { t } = useTranslation();
+  useTabPreload(navigation);
   return (
     <View
       role="tablist"
@@ -34,35 +36,52 @@ export default function TabBar({
         { paddingBottom: insets.bottom },
       ]}
     >
-      {state.routes.map((route, index) => {
-        const name = route.name as keyof TabRoutes;
-        const Icon = ICONS[name];
-        const isSelected = index === state.index;
-        const color = isSelected ? 'accent' : 'tertiary';
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
-            style={tw`min-h-14 flex-1 items-center justify-center gap-0.5 pt-1`}
-          >
-            <Icon
-              size={22}
-              color={colors[color]}
-              strokeWidth={isSelected ? 2.3 : 1.8}
-            />
-            <StyledText
-              variant="caption"
-              color={color}
-              weight={isSelected ? 'semibold' : 'normal'}
-              maxFontSizeMultiplier={MAX_LABEL_SCALE}
-            >
-              {t(`common.tabs.${name}`)}
-            </StyledText>
-          </Touchable>
-        );
-      })}
+      {state.routes.map((route, index) => (
+        <TabButton
+          key={route.key}
+          name={route.name as keyof TabRoutes}
+          isSelected={index === state.index}
+          onSelect={navigation.navigate}
+        />
+      ))}
     </View>
   );
 }
+
+type TabButtonProps = {
+  name: keyof TabRoutes;
+  isSelected: boolean;
+  onSelect: (name: keyof TabRoutes) => void;
+};
+
+const TabButton = memo(function TabButtonContent({
+  name,
+  isSelected,
+  onSelect,
+}: TabButtonProps) {
+  const { t } = useTranslation();
+  const Icon = ICONS[name];
+  const color = isSelected ? 'accent' : 'tertiary';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={() => onSelect(name)}
+      style={tw`min-h-14 flex-1 items-center justify-center gap-0.5 pt-1`}
+    >
+      <Icon
+        size={22}
+        color={colors[color]}
+        strokeWidth={isSelected ? 2.3 : 1.8}
+      />
+      <StyledText
+        variant="caption"
+        color={color}
+        weight={isSelected ? 'semibold' : 'normal'}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+      >
+        {t(`common.tabs.${name}`)}
+      </StyledText>
+    </Touchable>
+  );
+});

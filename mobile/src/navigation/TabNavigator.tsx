@@ -7,6 +7,7 @@ import AssistantScreen from '../screens/assistant/AssistantScreen';
 import CalculatorScreen from '../screens/calculator/CalculatorScreen';
 import RatesScreen from '../screens/rates/RatesScreen';
 import RequestsScreen from '../screens/requests/RequestsScreen';
+import PreloadBoundary from './PreloadBoundary';
 import type { TabRoutes } from './routes';
 import TabBar from './TabBar';
 
@@ -16,6 +17,7 @@ export default function TabNavigator() {
   return (
     <Tabs.Navigator
       tabBar={renderTabBar}
+      screenLayout={renderScreenLayout}
       screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="Rates" component={RatesScreen} />
@@ -28,4 +30,12 @@ export default function TabNavigator() {
 
 function renderTabBar(props: BottomTabBarProps): ReactElement {
   return <TabBar {...props} />;
+}
+
+function renderScreenLayout({
+  children,
+}: {
+  children: ReactElement;
+}): ReactElement {
+  return <PreloadBoundary>{children}</PreloadBoundary>;
 }

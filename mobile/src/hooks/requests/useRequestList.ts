@@ -4,7 +4,8 @@ import {
   type PaymentRequest,
   type RequestFilter,
 } from '@morocota/core';
-import { useEffect, useMemo } from 'react';
+import { useContext, useEffect, useMemo } from 'react';
+import { PreloadContext } from '../preloadContext';
 import { useOlderRequests } from './useOlderRequests';
 import { useRecentRequests } from './useRecentRequests';
 
@@ -43,11 +44,12 @@ export function useRequestList(
     (filter !== 'pending' || !hasRequests) &&
     hasMore &&
     !hasFailed;
+  const isPreloaded = useContext(PreloadContext);
   useEffect(() => {
-    if (needsOlderPage) {
+    if (needsOlderPage && !isPreloaded) {
       loadMore();
     }
-  }, [needsOlderPage, loadMore]);
+  }, [needsOlderPage, isPreloaded, loadMore]);
 
   return {
     recent,

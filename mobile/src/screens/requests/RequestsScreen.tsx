@@ -24,8 +24,8 @@ import ListEmptyState from './ListEmptyState';
 import ListHeader from './ListHeader';
 
 // In screen heights, the visible one included.
-const RENDER_WINDOW_SIZE = 5;
-// A swipeable row is slow to mount, and about five fit under the overview card.
+const RENDER_WINDOW_SIZE = 3;
+// About five rows fit under the overview card.
 const RENDER_BATCH_SIZE = 6;
 
 export default function RequestsScreen({

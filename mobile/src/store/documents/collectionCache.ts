@@ -77,7 +77,15 @@ export function createCollectionCache({
   const updateTimes = new Map<string, number>();
   const listTimes = new Map<string, number>();
   const snapshot = createObservable(createSnapshot());
-  outboxEntries.subscribe(() => setState(state));
+  let lastEntries = getEntries();
+  // A write to another collection must not render this one's screens again.
+  outboxEntries.subscribe(() => {
+    const entries = replaceEqualDeep(lastEntries, getEntries());
+    if (entries !== lastEntries) {
+      lastEntries = entries;
+      setState(state);
+    }
+  });
 
   function getEntries(): OutboxEntry[] {
     return outboxEntries
