@@ -1,4 +1,4 @@
-import { assistantActionSchema } from './assistantAction';
+import { createAssistantActionSchema } from './assistantAction';
 
 test.each([
   undefined,
@@ -12,14 +12,14 @@ test.each([
   { type: 'draft_request', rateType: 'BCV_EUR' },
   { type: 'clarify', reason: 'How much?' },
   { type: 'unknown' },
-])('assistantActionSchema rejects %j', action => {
-  expect(assistantActionSchema.validate(action).error).toBeDefined();
+])('createAssistantActionSchema() rejects %j', action => {
+  expect(createAssistantActionSchema().validate(action).error).toBeDefined();
 });
 
-test('assistantActionSchema drops unlisted keys', () => {
+test('createAssistantActionSchema() drops unlisted keys', () => {
   const action = { type: 'rate', sources: ['AVG'], valueBs: 1 };
 
-  expect(assistantActionSchema.validate(action).value).toEqual({
+  expect(createAssistantActionSchema().validate(action).value).toEqual({
     type: 'rate',
     sources: ['AVG'],
   });

@@ -54,48 +54,50 @@ export type AssistantAction =
   | { type: 'clarify'; reason: ClarifyReason }
   | { type: 'unknown'; reason: UnknownReason };
 
-const optionalText = Joi.string()
-  .max(MAX_MESSAGE_LENGTH)
-  .empty(Joi.valid('', null))
-  .default(null);
-const optionalCurrency = optionalText.valid(...ACTION_CURRENCIES);
-const optionalRateType = optionalText.valid(...RATE_CHOICES);
-
 /** Checks the shape and drops other keys, such as a rate or total from the model. */
-export const assistantActionSchema = Joi.alternatives<AssistantAction>(
-  Joi.object({
-    type: Joi.valid('rate').required(),
-    sources: Joi.array()
-      .items(Joi.valid(...ACTION_SOURCES))
-      .min(1)
-      .max(ACTION_SOURCES.length)
-      .required(),
-  }),
-  Joi.object({
-    type: Joi.valid('convert').required(),
-    amount: optionalText,
-    from: optionalCurrency,
-    to: optionalCurrency,
-    rateType: optionalRateType,
-    customRate: optionalText,
-  }),
-  Joi.object({
-    type: Joi.valid('draft_request').required(),
-    amount: optionalText,
-    currency: optionalCurrency,
-    rateType: optionalRateType,
-    clientLabel: optionalText,
-    clientPhone: optionalText,
-    concept: optionalText,
-  }),
-  Joi.object({
-    type: Joi.valid('clarify').required(),
-    reason: Joi.valid(...CLARIFY_REASONS).required(),
-  }),
-  Joi.object({
-    type: Joi.valid('unknown').required(),
-    reason: Joi.valid(...UNKNOWN_REASONS).required(),
-  }),
-)
-  .required()
-  .prefs({ stripUnknown: true });
+export function createAssistantActionSchema(): Joi.AlternativesSchema<AssistantAction> {
+  const optionalText = Joi.string()
+    .max(MAX_MESSAGE_LENGTH)
+    .empty(Joi.valid('', null))
+    .default(null);
+  const optionalCurrency = optionalText.valid(...ACTION_CURRENCIES);
+  const optionalRateType = optionalText.valid(...RATE_CHOICES);
+
+  return Joi.alternatives<AssistantAction>(
+    Joi.object({
+      type: Joi.valid('rate').required(),
+      sources: Joi.array()
+        .items(Joi.valid(...ACTION_SOURCES))
+        .min(1)
+        .max(ACTION_SOURCES.length)
+        .required(),
+    }),
+    Joi.object({
+      type: Joi.valid('convert').required(),
+      amount: optionalText,
+      from: optionalCurrency,
+      to: optionalCurrency,
+      rateType: optionalRateType,
+      customRate: optionalText,
+    }),
+    Joi.object({
+      type: Joi.valid('draft_request').required(),
+      amount: optionalText,
+      currency: optionalCurrency,
+      rateType: optionalRateType,
+      clientLabel: optionalText,
+      clientPhone: optionalText,
+      concept: optionalText,
+    }),
+    Joi.object({
+      type: Joi.valid('clarify').required(),
+      reason: Joi.valid(...CLARIFY_REASONS).required(),
+    }),
+    Joi.object({
+      type: Joi.valid('unknown').required(),
+      reason: Joi.valid(...UNKNOWN_REASONS).required(),
+    }),
+  )
+    .required()
+    .prefs({ stripUnknown: true });
+}

@@ -7,7 +7,7 @@ import {
 } from '../input/parseResult';
 import { normalizeText } from '../input/text';
 import {
-  assistantActionSchema,
+  createAssistantActionSchema,
   MAX_MESSAGE_LENGTH,
   type AssistantAction,
 } from './assistantAction';
@@ -20,18 +20,20 @@ export type AssistantExchange = { text: string; action: AssistantAction };
 /** Input of the `assistantReply` callable. `history` is oldest first. */
 export type AssistantRequest = { text: string; history: AssistantExchange[] };
 
-export const assistantRequestSchema = Joi.object<AssistantRequest>({
-  text: createParsedField(parseMessageText),
-  history: Joi.array()
-    .items(
-      Joi.object({
-        text: createParsedField(parseMessageText),
-        action: assistantActionSchema,
-      }),
-    )
-    .max(MAX_HISTORY_LENGTH)
-    .required(),
-});
+export function createAssistantRequestSchema(): Joi.ObjectSchema<AssistantRequest> {
+  return Joi.object<AssistantRequest>({
+    text: createParsedField(parseMessageText),
+    history: Joi.array()
+      .items(
+        Joi.object({
+          text: createParsedField(parseMessageText),
+          action: createAssistantActionSchema(),
+        }),
+      )
+      .max(MAX_HISTORY_LENGTH)
+      .required(),
+  });
+}
 
 export function parseMessageText(text: string): ParseResult<string> {
   const messageText = normalizeText(text);

@@ -1,4 +1,4 @@
-import { assistantActionSchema } from './assistantAction';
+import { createAssistantActionSchema } from './assistantAction';
 import { resolveAction } from './resolveAction';
 
 const RATES = {
@@ -17,7 +17,7 @@ const DRAFT = {
 };
 
 function getReply(action, { rates = RATES, defaultRate = 'BCV' } = {}) {
-  const { value, error } = assistantActionSchema.validate(action);
+  const { value, error } = createAssistantActionSchema().validate(action);
   expect(error).toBeUndefined();
   return resolveAction(value, {
     rates,

@@ -5,20 +5,23 @@ import { LANGUAGES } from '../users/language';
 import type { RequestLoginRequest, VerifyLoginRequest } from './login';
 import { parseLoginCode } from './loginCode';
 
-const emailField = createParsedField(parseEmail);
-const languageField = Joi.valid(...LANGUAGES).required();
+export function createSignInFormSchema(): Joi.ObjectSchema<{ email: string }> {
+  return Joi.object<{ email: string }>({
+    email: createParsedField(parseEmail),
+  });
+}
 
-export const signInFormSchema = Joi.object<{ email: string }>({
-  email: emailField,
-});
+export function createRequestLoginSchema(): Joi.ObjectSchema<RequestLoginRequest> {
+  return Joi.object<RequestLoginRequest>({
+    email: createParsedField(parseEmail),
+    language: Joi.valid(...LANGUAGES).required(),
+  });
+}
 
-export const requestLoginSchema = Joi.object<RequestLoginRequest>({
-  email: emailField,
-  language: languageField,
-});
-
-export const verifyLoginSchema = Joi.object<VerifyLoginRequest>({
-  email: emailField,
-  language: languageField,
-  code: createParsedField(parseLoginCode),
-});
+export function createVerifyLoginSchema(): Joi.ObjectSchema<VerifyLoginRequest> {
+  return Joi.object<VerifyLoginRequest>({
+    email: createParsedField(parseEmail),
+    language: Joi.valid(...LANGUAGES).required(),
+    code: createParsedField(parseLoginCode),
+  });
+}

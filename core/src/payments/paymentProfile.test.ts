@@ -1,7 +1,7 @@
 import { PAYMENT_DETAILS } from '../../../tests/fixtures/requestFixtures';
 import {
   createPaymentDetails,
-  paymentProfileFormSchema,
+  createPaymentProfileFormSchema,
   formatBankAppText,
 } from './paymentProfile';
 
@@ -13,7 +13,7 @@ const input = {
 };
 
 test('the form output becomes plain payment details', () => {
-  const { value } = paymentProfileFormSchema.validate(input);
+  const { value } = createPaymentProfileFormSchema().validate(input);
   expect(createPaymentDetails(value)).toEqual(PAYMENT_DETAILS);
 });
 
@@ -23,7 +23,7 @@ test.each([
   ['J', {}, 'rif_length'],
   ['J', { nationalId: '07013380-4' }, 'rif_check_digit'],
 ])('type %s with %j is %s', (idType, change, errorCode) => {
-  const { error } = paymentProfileFormSchema.validate({
+  const { error } = createPaymentProfileFormSchema().validate({
     ...input,
     idType,
     ...change,

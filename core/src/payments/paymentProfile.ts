@@ -38,21 +38,19 @@ export type PaymentProfileFormOutput = {
   phone: string;
 };
 
-export const paymentProfileFormSchema = Joi.object<
-  PaymentProfileFormOutput,
-  false,
-  PaymentProfileFormInput
->({
-  bank: createParsedField(parseBankCode),
-  idType: Joi.valid(...ID_TYPES).required(),
-  nationalId: Joi.when('idType', {
-    switch: ID_TYPES.map(idType => ({
-      is: idType,
-      then: createParsedField(text => parseNationalId(text, idType)),
-    })),
-  }),
-  phone: createParsedField(parsePhone),
-});
+export function createPaymentProfileFormSchema(): Joi.ObjectSchema<PaymentProfileFormOutput> {
+  return Joi.object<PaymentProfileFormOutput, false, PaymentProfileFormInput>({
+    bank: createParsedField(parseBankCode),
+    idType: Joi.valid(...ID_TYPES).required(),
+    nationalId: Joi.when('idType', {
+      switch: ID_TYPES.map(idType => ({
+        is: idType,
+        then: createParsedField(text => parseNationalId(text, idType)),
+      })),
+    }),
+    phone: createParsedField(parsePhone),
+  });
+}
 
 export function createPaymentDetails(
   output: PaymentProfileFormOutput,

@@ -1,4 +1,4 @@
-import { getChangedDetails, requestFormSchema } from './requestSchema';
+import { getChangedDetails, createRequestFormSchema } from './requestSchema';
 
 const input = {
   amount: '$1.500',
@@ -10,7 +10,7 @@ const input = {
 };
 
 test('the form output holds parsed values', () => {
-  expect(requestFormSchema.validate(input)).toEqual({
+  expect(createRequestFormSchema().validate(input)).toEqual({
     value: {
       amount: 1500,
       currency: 'USD',
@@ -23,7 +23,7 @@ test('the form output holds parsed values', () => {
 });
 
 test('phone and concept are optional', () => {
-  const result = requestFormSchema.validate({
+  const result = createRequestFormSchema().validate({
     ...input,
     clientPhone: '',
     concept: '',
@@ -41,7 +41,10 @@ test.each([
   ['clientPhone', '0212-5551234', 'phone_not_mobile'],
   ['concept', 'a'.repeat(121), 'concept_too_long'],
 ])('%s "%s" is %s', (field, text, errorCode) => {
-  const { error } = requestFormSchema.validate({ ...input, [field]: text });
+  const { error } = createRequestFormSchema().validate({
+    ...input,
+    [field]: text,
+  });
   expect(error.details).toMatchObject([{ path: [field], message: errorCode }]);
 });
 

@@ -13,14 +13,16 @@ export type RequestFormInput = Pick<Price, 'currency' | 'rateType'> &
 
 export type RequestFormOutput = Price & RequestDetails;
 
-export const requestFormSchema = Joi.object<RequestFormOutput>({
-  amount: createParsedField(parseAmount),
-  currency: Joi.valid(...FOREIGN_CURRENCIES).required(),
-  rateType: Joi.valid(...RATE_TYPES).required(),
-  clientLabel: createParsedField(parseClientLabel),
-  clientPhone: createParsedField(parseOptionalPhone),
-  concept: createParsedField(parseConcept),
-});
+export function createRequestFormSchema(): Joi.ObjectSchema<RequestFormOutput> {
+  return Joi.object<RequestFormOutput>({
+    amount: createParsedField(parseAmount),
+    currency: Joi.valid(...FOREIGN_CURRENCIES).required(),
+    rateType: Joi.valid(...RATE_TYPES).required(),
+    clientLabel: createParsedField(parseClientLabel),
+    clientPhone: createParsedField(parseOptionalPhone),
+    concept: createParsedField(parseConcept),
+  });
+}
 
 const DETAIL_FIELDS = ['clientLabel', 'clientPhone', 'concept'] as const;
 

@@ -1,5 +1,5 @@
 import {
-  assistantRequestSchema,
+  createAssistantRequestSchema,
   createSentenceReply,
   getCurrentRates,
   removeUnstatedValues,
@@ -27,7 +27,7 @@ export async function replyToMessage(
   data: unknown,
 ): Promise<AssistantResponse> {
   const { firestore, getNow } = dependencies;
-  const request = parseCallableData(assistantRequestSchema, data);
+  const request = parseCallableData(createAssistantRequestSchema(), data);
 
   const remainingMessageCount = await consumeMessageQuota(
     firestore,

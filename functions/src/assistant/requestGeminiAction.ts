@@ -1,6 +1,6 @@
 import { FinishReason, GoogleGenAI, type Content } from '@google/genai';
 import {
-  assistantActionSchema,
+  createAssistantActionSchema,
   type AssistantAction,
   type AssistantRequest,
 } from '@morocota/core';
@@ -68,11 +68,9 @@ function parseAction(responseText: string): AssistantAction {
   } catch {
     throw new Error('The response text is not a JSON object.');
   }
-  const { error, value } = assistantActionSchema.validate(action);
+  const { error, value } = createAssistantActionSchema().validate(action);
   if (error) {
-    throw new Error(
-      'The response action does not match assistantActionSchema.',
-    );
+    throw new Error('The response action does not match its schema.');
   }
   return value;
 }

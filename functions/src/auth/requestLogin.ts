@@ -4,7 +4,7 @@ import {
   LOGIN_CODE_LIFETIME_MINUTES,
   LOGIN_RESEND_INTERVAL_SECONDS,
   MINUTE_MS,
-  requestLoginSchema,
+  createRequestLoginSchema,
   type RequestLoginReply,
 } from '@morocota/core';
 import * as logger from 'firebase-functions/logger';
@@ -30,7 +30,10 @@ export async function requestLogin(
   { firestore, getNow, getLoginHashKey, getMailSettings }: Dependencies,
   data: unknown,
 ): Promise<RequestLoginReply> {
-  const { email, language } = parseCallableData(requestLoginSchema, data);
+  const { email, language } = parseCallableData(
+    createRequestLoginSchema(),
+    data,
+  );
   const now = getNow();
   const hashKey = getLoginHashKey();
   const reference = getChallengeReference(firestore, hashEmail(hashKey, email));

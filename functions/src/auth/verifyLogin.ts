@@ -1,4 +1,4 @@
-import { verifyLoginSchema, type VerifyLoginReply } from '@morocota/core';
+import { createVerifyLoginSchema, type VerifyLoginReply } from '@morocota/core';
 import { finishDeletionsForEmail } from '../account/accountDeletion';
 import { parseCallableData } from '../parseCallableData';
 import type { ServerDependencies } from '../serverDependencies';
@@ -19,7 +19,10 @@ export async function verifyLogin(
   data: unknown,
 ): Promise<VerifyLoginReply> {
   const { firestore, auth, getNow, getLoginHashKey } = dependencies;
-  const { email, language, code } = parseCallableData(verifyLoginSchema, data);
+  const { email, language, code } = parseCallableData(
+    createVerifyLoginSchema(),
+    data,
+  );
   const hashKey = getLoginHashKey();
   const emailHash = hashEmail(hashKey, email);
 

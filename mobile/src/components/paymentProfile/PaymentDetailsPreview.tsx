@@ -1,6 +1,6 @@
 import {
   createPaymentDetails,
-  paymentProfileFormSchema,
+  createPaymentProfileFormSchema,
   type PaymentProfileFormInput,
 } from '@morocota/core';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +15,7 @@ type Props = { input: Partial<PaymentProfileFormInput> };
 /** Renders nothing until `input` is valid. */
 export default function PaymentDetailsPreview({ input }: Props) {
   const { t } = useTranslation();
-  const { error, value } = paymentProfileFormSchema.validate(input);
+  const { error, value } = createPaymentProfileFormSchema().validate(input);
   if (error !== undefined) {
     return null;
   }

@@ -1,5 +1,6 @@
 import { joiResolver } from '@hookform/resolvers/joi';
 import type { ObjectSchema } from 'joi';
+import { useState } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -14,11 +15,12 @@ export type SchemaForm<Input extends FieldValues, Output> = UseFormReturn<
   Output
 >;
 
-/** A form of typed text whose submit handler receives the output of `schema`. */
+/** A form of typed text whose submit handler receives the schema's output. */
 export function useSchemaForm<Input extends FieldValues, Output>(
-  schema: ObjectSchema<Output>,
+  createSchema: () => ObjectSchema<Output>,
   defaultValues: Input,
 ): SchemaForm<Input, Output> {
+  const [schema] = useState(createSchema);
   return useForm<Input, unknown, Output>({
     mode: 'all',
     defaultValues: defaultValues as DefaultValues<Input>,

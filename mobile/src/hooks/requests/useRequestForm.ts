@@ -6,7 +6,7 @@ import {
   isBelowPayments,
   isSamePrice,
   parseAmount,
-  requestFormSchema,
+  createRequestFormSchema,
   selectRate,
   type CurrentRates,
   type ForeignCurrency,
@@ -45,7 +45,7 @@ export function useRequestForm(
   const { rates, now, isLoading } = useRates();
   const defaultRate = useUser()?.defaultRate ?? 'BCV';
   const form = useSchemaForm(
-    requestFormSchema,
+    createRequestFormSchema,
     createFormInput({ rateType: defaultRate, ...initialValues }),
   );
   const [amountText, currency, rateType] = useWatch({

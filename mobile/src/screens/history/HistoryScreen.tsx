@@ -34,7 +34,7 @@ export default function HistoryScreen({
   const history = useRateHistory(rateKey, range);
   const statistics = getSeriesStatistics(history.series);
   // The chart is drawn first, and the rows follow in an interruptible render.
-  const listedSeries = useDeferredValue(history.series);
+  const listedSeries = useDeferredValue(history.series, []);
 
   const header = (
     <View style={tw`gap-3 pb-1`}>

@@ -1,7 +1,7 @@
 import {
   createPaymentDetails,
   formatPhone,
-  paymentProfileFormSchema,
+  createPaymentProfileFormSchema,
   type PaymentDetails,
   type PaymentProfileFormInput,
   type PaymentProfileFormOutput,
@@ -42,7 +42,7 @@ export default function PaymentProfileScreen({
   const requestsToSend = route.params?.requestsToSend ?? null;
   const { profile, isLoading, isLoaded } = usePaymentProfile();
   const form = useSchemaForm(
-    paymentProfileFormSchema,
+    createPaymentProfileFormSchema,
     createFormInput(profile),
   );
   const { reset, formState } = form;

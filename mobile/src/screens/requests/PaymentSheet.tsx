@@ -43,7 +43,7 @@ export default function PaymentSheet({ request: liveRequest, onClose }: Props) {
   // `liveRequest` already includes the payment while the write awaits the server.
   const [request] = useState(liveRequest);
   const form = useSchemaForm<PaymentFormInput, PaymentEntry>(
-    createPaymentFormSchema(request),
+    () => createPaymentFormSchema(request),
     { currency: 'VES', amountBs: '', reference: '' },
   );
   const { control } = form;

@@ -1,5 +1,5 @@
 import { joiResolver } from '@hookform/resolvers/joi';
-import { signInFormSchema } from '@morocota/core';
+import { createSignInFormSchema } from '@morocota/core';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -35,7 +35,7 @@ export default function SignInScreen({
   const { pendingEmail } = usePendingLogin();
   const { requestCode, isSending, errorMessage } = useRequestLogin();
   const { control, handleSubmit, setValue } = useForm({
-    resolver: joiResolver(signInFormSchema),
+    resolver: joiResolver(createSignInFormSchema()),
     defaultValues: { email: '' },
   });
   const { field, fieldState } = useController({ control, name: 'email' });
