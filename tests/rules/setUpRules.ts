@@ -33,8 +33,6 @@ export function createUserFields(userId: string): Fields {
   };
 }
 
-export type Rules = ReturnType<typeof setUpRules>;
-
 /**
  * Call once at the top of a test file. Loads firestore.rules into a project of
  * that file's own. Each test starts with only the two user documents.
