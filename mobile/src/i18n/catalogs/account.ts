@@ -48,7 +48,7 @@ const es = {
     unsaved_other:
       'Tienes {{count}} cambios sin sincronizar. Si cierras sesión ahora, se pierden.',
     confirm: 'Sí, cerrar sesión',
-    confirmUnsaved: 'Cerrar de todos modos',
+    confirmUnsaved: 'Sí, cerrar',
   },
   signOutAll: {
     label: 'Cerrar sesión en todos los equipos',

@@ -11,11 +11,10 @@ import {
   splitByCurrency,
 } from '@morocota/core';
 import type { TFunction } from 'i18next';
-import { useDeferredValue, useEffect, useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 import CalculatorActions from '../../components/calculator/CalculatorActions';
-import ComparisonList from '../../components/calculator/ComparisonList';
 import ConversionCard from '../../components/calculator/ConversionCard';
 import CustomRateField from '../../components/calculator/CustomRateField';
 import Banner from '../../components/common/Banner';
@@ -34,6 +33,7 @@ import type {
   CalculatorPrefill,
   RequestPrefill,
 } from '../../navigation/routes';
+import DeferredComparison from './DeferredComparison';
 import QuickAmountBar from './QuickAmountBar';
 
 type Props = {
@@ -54,9 +54,6 @@ export default function CalculatorForm({ prefill, onCharge }: Props) {
   const result = conversion?.result ?? null;
   const amounts = conversion && splitByCurrency(conversion);
   const rateLine = useMemo(() => getRateLine(rate, t), [rate, t]);
-  // The comparison renders after the result, and never delays a keystroke.
-  const comparedInput = useDeferredValue(input);
-  const comparedRate = useDeferredValue(rate, null);
 
   useEffect(() => {
     if (prefill === null) {
@@ -147,17 +144,11 @@ export default function CalculatorForm({ prefill, onCharge }: Props) {
         onShare={handleShare}
         onCharge={handleCharge}
       />
-      {comparedRate && (
-        <ComparisonList
-          input={comparedInput}
-          selectedChoice={comparedRate.choice}
-          selectedRateValue={comparedRate.appliedRate?.rateUsed ?? null}
-          rates={comparedRate.rates}
-          nextBcvRate={comparedRate.nextBcvRate}
-          today={comparedRate.today}
-          onSelect={actions.setRateChoice}
-        />
-      )}
+      <DeferredComparison
+        input={input}
+        rate={rate}
+        onSelect={actions.setRateChoice}
+      />
     </>
   );
 }
