@@ -229,7 +229,7 @@ describe('model failures', () => {
     [
       'an unlisted action type',
       createCandidateResponse('{"action":{"type":"send_request"}}'),
-      /createAssistantActionSchema()/,
+      /assistantActionSchema/,
     ],
   ])(
     '%s gives the fallback after one request',

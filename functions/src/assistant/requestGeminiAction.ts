@@ -68,9 +68,12 @@ function parseAction(responseText: string): AssistantAction {
   } catch {
     throw new Error('The response text is not a JSON object.');
   }
-  const { error, value } = createAssistantActionSchema().validate(action);
+  const assistantActionSchema = createAssistantActionSchema();
+  const { error, value } = assistantActionSchema.validate(action);
   if (error) {
-    throw new Error('The response action does not match its schema.');
+    throw new Error(
+      'The response action does not match assistantActionSchema.',
+    );
   }
   return value;
 }
