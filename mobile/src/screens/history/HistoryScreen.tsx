@@ -21,7 +21,7 @@ import HistoryChartSection from './HistoryChartSection';
 
 const ROW_BATCH_SIZE = 5;
 /** In viewport heights. The default, 21, would mount most of a year's rows. */
-const RENDER_WINDOW_SIZE = 3;
+const RENDER_WINDOW_SIZE = 5;
 
 export default function HistoryScreen({
   navigation,

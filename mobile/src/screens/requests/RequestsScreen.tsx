@@ -23,8 +23,9 @@ import TabScreenLayout from '../TabScreenLayout';
 import ListEmptyState from './ListEmptyState';
 import ListHeader from './ListHeader';
 
-// In screen heights, the visible one included.
-const RENDER_WINDOW_SIZE = 3;
+// In screen heights, the visible one included. At 3, a fast scroll can stall
+// at the last mounted row.
+const RENDER_WINDOW_SIZE = 5;
 // About five rows fit under the overview card.
 const RENDER_BATCH_SIZE = 6;
 
