@@ -27,6 +27,12 @@ const CONTENT_TYPES: Record<string, string> = {
   '.js': 'text/javascript',
 };
 
+// Chromium keeps the compiled code of a cached script, as a phone keeps bytecode.
+const CACHE_CONTROL: Record<Mode, string> = {
+  development: 'no-store',
+  production: 'max-age=3600',
+};
+
 /** Bundles the panel and the app, and serves them from memory. */
 export async function startPreviewServer(
   port: number,
@@ -62,7 +68,10 @@ export async function startPreviewServer(
       const contentType =
         CONTENT_TYPES[path.extname(fileName)] ?? 'application/octet-stream';
       response
-        .writeHead(file ? 200 : 404, { 'content-type': contentType })
+        .writeHead(file ? 200 : 404, {
+          'content-type': contentType,
+          'cache-control': CACHE_CONTROL[mode],
+        })
         .end(file?.contents);
     }),
     port,
@@ -103,7 +112,7 @@ function getBuildOptions(mode: Mode): BuildOptions {
     },
     // Metro's runtime defines this global, and libraries read it.
     banner: { js: 'globalThis.process = { env: {} };' },
-    minifySyntax: mode === 'production',
+    minify: mode === 'production',
     sourcemap: mode === 'development',
     logLevel: 'error',
   };

@@ -1,16 +1,21 @@
 import { createSearchKey } from '../input/text';
 import { isCollectible } from './balance';
+import { memoizeByObject } from './memoizeByObject';
 import type { PaymentRequest, RequestDetails } from './paymentRequest';
 import { sortDescending } from './selectRequests';
 
 export type Client = Pick<RequestDetails, 'clientLabel' | 'clientPhone'>;
+
+const getLabelKey = memoizeByObject((client: Client) =>
+  createSearchKey(client.clientLabel),
+);
 
 /**
  * The phone identifies a client, and the label only when there is no phone:
  * a reminder must never list the debts of a namesake.
  */
 export function getClientKey(client: Client): string {
-  return client.clientPhone ?? `label:${createSearchKey(client.clientLabel)}`;
+  return client.clientPhone ?? `label:${getLabelKey(client)}`;
 }
 
 /** Returns each client once, with the most recently charged first. */
@@ -28,9 +33,7 @@ export function listRecentClients(requests: PaymentRequest[]): Client[] {
 
 export function searchClients(clients: Client[], query: string): Client[] {
   const queryKey = createSearchKey(query);
-  return clients.filter(client =>
-    createSearchKey(client.clientLabel).includes(queryKey),
-  );
+  return clients.filter(client => getLabelKey(client).includes(queryKey));
 }
 
 /** Returns the requests that `client` still owes, oldest first. */

@@ -1,4 +1,5 @@
 import { createSearchKey } from '../input/text';
+import { memoizeByObject } from './memoizeByObject';
 import type { PaymentRequest } from './paymentRequest';
 
 export const REQUEST_FILTERS = ['pending', 'paid', 'all'] as const;
@@ -6,6 +7,12 @@ export const REQUEST_FILTERS = ['pending', 'paid', 'all'] as const;
 export type RequestFilter = (typeof REQUEST_FILTERS)[number];
 
 const PHONE_QUERY = /^[\d +().-]+$/;
+
+// Unicode normalization is slow, and each keystroke searches every request.
+const getSearchText = memoizeByObject(
+  ({ clientLabel, concept, clientPhone }: PaymentRequest) =>
+    createSearchKey(`${clientLabel} ${concept} ${clientPhone ?? ''}`),
+);
 
 /** Orders pending requests first, newest first, then paid ones by `paidAt`. */
 export function filterRequests(
@@ -33,13 +40,11 @@ export function searchRequests(
   const phoneDigits = PHONE_QUERY.test(queryKey)
     ? queryKey.replace(/\D/g, '')
     : '';
-  return requests.filter(({ clientLabel, concept, clientPhone }) => {
-    const text = createSearchKey(
-      `${clientLabel} ${concept} ${clientPhone ?? ''}`,
-    );
+  return requests.filter(request => {
+    const text = getSearchText(request);
     return (
       words.every(word => text.includes(word)) ||
-      matchesPhone(clientPhone, phoneDigits)
+      matchesPhone(request.clientPhone, phoneDigits)
     );
   });
 }

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import type { CollectionSnapshot } from '../store/documents/collectionCache';
 import { useUserData } from './useAppData';
-import { useObservable } from './useObservable';
+import { useScreenObservable } from './useScreenObservable';
 
 /** The cached documents of `collection` with the outbox applied. No fetch. */
 export function useCollection(collection: string): CollectionSnapshot {
@@ -9,5 +9,5 @@ export function useCollection(collection: string): CollectionSnapshot {
   useEffect(() => {
     cache.restore();
   }, [cache]);
-  return useObservable(cache);
+  return useScreenObservable(cache);
 }

@@ -8,15 +8,12 @@ export type { SyncStatus } from '../store/documents/collectionState';
 export type { SubmitResult } from '../store/outbox/outbox';
 export type { OutboxEntry };
 
-type OutboxResult = Pick<Outbox, 'enqueue' | 'submit' | 'retry' | 'discard'> & {
-  /** Pending and rejected entries, oldest first. */
-  entries: OutboxEntry[];
-};
+/** The same object for the whole session. */
+export function useOutbox(): Outbox {
+  return useUserData().outbox;
+}
 
-/** The functions keep their identity for the whole session. */
-export function useOutbox(): OutboxResult {
-  const { outbox, outboxEntries } = useUserData();
-  const { enqueue, submit, retry, discard } = outbox;
-  const entries = useObservable(outboxEntries).value;
-  return { enqueue, submit, retry, discard, entries };
+/** Pending and rejected entries, oldest first. */
+export function useOutboxEntries(): OutboxEntry[] {
+  return useObservable(useUserData().outboxEntries).value;
 }

@@ -5,7 +5,7 @@ import {
   type RateKey,
 } from '@morocota/core';
 import { useState } from 'react';
-import { useOutbox } from '../useOutbox';
+import { useOutbox, useOutboxEntries } from '../useOutbox';
 import { useUserId } from '../useUserId';
 
 type SettingChanges = Partial<Omit<AlertSetting, 'userId' | 'source'>>;
@@ -23,7 +23,8 @@ const COLLECTION = 'alertSettings';
 
 export function useAlertEditor(settings: AlertSetting[]): AlertEditor {
   const userId = useUserId();
-  const { enqueue, discard, entries } = useOutbox();
+  const { enqueue, discard } = useOutbox();
+  const entries = useOutboxEntries();
   const [hasStorageError, setHasStorageError] = useState(false);
   const rejectedEntries = entries.filter(
     ({ mutation, rejection }) =>

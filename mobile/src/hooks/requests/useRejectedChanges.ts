@@ -5,7 +5,7 @@ import {
 } from '../../api/requestMutations';
 import { useToast } from '../../components/common/toastContext';
 import type { RejectedChange } from '../../components/requests/RejectedChangeCard';
-import { useOutbox } from '../useOutbox';
+import { useOutbox, useOutboxEntries } from '../useOutbox';
 import { describeRejectedEntry } from './describeRejectedEntry';
 
 type RejectedChanges = {
@@ -19,7 +19,8 @@ const COLLECTIONS = [REQUESTS_COLLECTION, PAYMENT_PROFILES_COLLECTION];
 /** The rejected request and payment profile writes; `documentId` selects one document's. */
 export function useRejectedChanges(documentId?: string): RejectedChanges {
   const { t } = useTranslation();
-  const { entries, retry, discard } = useOutbox();
+  const { retry, discard } = useOutbox();
+  const entries = useOutboxEntries();
   const showToast = useToast();
   const changes = entries
     .filter(({ mutation }) =>

@@ -4,12 +4,12 @@ import {
   type HistoryRange,
 } from '@morocota/core';
 import BellPlus from 'lucide-react-native/icons/bell-plus';
-import { useDeferredValue, useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { useState } from 'react';
+import { View } from 'react-native';
 import OfflineBanner from '../../components/common/OfflineBanner';
 import RoundButton from '../../components/common/RoundButton';
 import UnderlineTabs from '../../components/common/UnderlineTabs';
-import CloseRow from '../../components/history/CloseRow';
+import CloseList from '../../components/history/CloseList';
 import RangeSelector from '../../components/history/RangeSelector';
 import StatisticsRow from '../../components/history/StatisticsRow';
 import { useRateHistory } from '../../hooks/history/useRateHistory';
@@ -18,10 +18,6 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { tw } from '../../theme';
 import StackScreenLayout from '../StackScreenLayout';
 import HistoryChartSection from './HistoryChartSection';
-
-const ROW_BATCH_SIZE = 5;
-/** In viewport heights. The default, 21, would mount most of a year's rows. */
-const RENDER_WINDOW_SIZE = 5;
 
 export default function HistoryScreen({
   navigation,
@@ -33,8 +29,6 @@ export default function HistoryScreen({
   const [range, setRange] = useState<HistoryRange>('30D');
   const history = useRateHistory(rateKey, range);
   const statistics = getSeriesStatistics(history.series);
-  // The chart is drawn first, and the rows follow in an interruptible render.
-  const listedSeries = useDeferredValue(history.series, []);
 
   const header = (
     <View style={tw`gap-3 pb-1`}>
@@ -74,16 +68,7 @@ export default function HistoryScreen({
           onChange={value => navigation.setParams({ rateKey: value })}
         />
       </View>
-      <FlatList
-        data={[...listedSeries].reverse()}
-        keyExtractor={point => point.day}
-        renderItem={({ item }) => <CloseRow point={item} context={context} />}
-        ListHeaderComponent={header}
-        initialNumToRender={ROW_BATCH_SIZE}
-        maxToRenderPerBatch={ROW_BATCH_SIZE}
-        windowSize={RENDER_WINDOW_SIZE}
-        contentContainerStyle={tw`px-4 pb-4 pt-1`}
-      />
+      <CloseList series={history.series} context={context} header={header} />
     </StackScreenLayout>
   );
 }

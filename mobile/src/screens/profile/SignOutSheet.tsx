@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../components/common/Banner';
 import ConfirmSheet from '../../components/common/ConfirmSheet';
-import { useOutbox } from '../../hooks/useOutbox';
+import { useOutboxEntries } from '../../hooks/useOutbox';
 import { useSession } from '../../hooks/useSession';
 
 type Props = { onClose: () => void };
@@ -12,7 +12,7 @@ export default function SignOutSheet({ onClose }: Props) {
   const { signOut } = useSession();
   const signOutMutation = useMutation({ mutationFn: () => signOut() });
   // A device registration is not a change that the user made.
-  const unsavedCount = useOutbox().entries.filter(
+  const unsavedCount = useOutboxEntries().filter(
     ({ mutation }) => mutation.collection !== 'pushTokens',
   ).length;
   const hasUnsaved = unsavedCount > 0;

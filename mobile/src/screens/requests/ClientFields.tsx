@@ -1,30 +1,22 @@
-import { formatPhone, searchClients, type Client } from '@morocota/core';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import TextField from '../../components/common/TextField';
 import PhoneField from '../../components/forms/PhoneField';
 import { useFormField } from '../../components/forms/useFormField';
-import RecentClientChips from '../../components/requests/RecentClientChips';
 import type { RequestForm } from '../../hooks/requests/useRequestForm';
+import ClientSuggestions from './ClientSuggestions';
 
-type Props = { form: RequestForm['form']; recentClients?: Client[] };
+type Props = { form: RequestForm['form']; hasSuggestions?: boolean };
 
-export default function ClientFields({ form, recentClients = [] }: Props) {
+function ClientFields({ form, hasSuggestions = false }: Props) {
   const { t } = useTranslation();
   const labelField = useFormField(form.control, 'clientLabel');
   const phoneField = useFormField(form.control, 'clientPhone');
   const conceptField = useFormField(form.control, 'concept');
-  const suggestedClients = searchClients(
-    recentClients,
-    labelField.value,
-  ).filter(
-    client =>
-      client.clientLabel !== labelField.value ||
-      getPhoneText(client) !== phoneField.value,
-  );
 
-  function handleSelectClient(client: Client): void {
-    labelField.onChangeText(client.clientLabel);
-    phoneField.onChangeText(getPhoneText(client));
+  function handleSelectClient(labelText: string, phoneText: string): void {
+    labelField.onChangeText(labelText);
+    phoneField.onChangeText(phoneText);
   }
 
   return (
@@ -39,10 +31,13 @@ export default function ClientFields({ form, recentClients = [] }: Props) {
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('clientPhone')}
       />
-      <RecentClientChips
-        clients={suggestedClients}
-        onSelect={handleSelectClient}
-      />
+      {hasSuggestions && (
+        <ClientSuggestions
+          labelText={labelField.value}
+          phoneText={phoneField.value}
+          onSelect={handleSelectClient}
+        />
+      )}
       <PhoneField
         {...phoneField}
         label={t('requests.form.phone')}
@@ -60,6 +55,4 @@ export default function ClientFields({ form, recentClients = [] }: Props) {
   );
 }
 
-function getPhoneText({ clientPhone }: Client): string {
-  return clientPhone === null ? '' : formatPhone(clientPhone);
-}
+export default memo(ClientFields);

@@ -21,7 +21,6 @@ import { useLeaveGuard } from '../../hooks/forms/useLeaveGuard';
 import { useSubmission } from '../../hooks/forms/useSubmission';
 import { useCreateRequest } from '../../hooks/requests/useCreateRequest';
 import { useNewRequestId } from '../../hooks/requests/useNewRequestId';
-import { useRecentClients } from '../../hooks/requests/useRecentClients';
 import { useRequestForm } from '../../hooks/requests/useRequestForm';
 import { useSendOrPrompt } from '../../hooks/requests/useSendOrPrompt';
 import type { RequestPrefill, StackScreenProps } from '../../navigation/routes';
@@ -39,7 +38,6 @@ export default function NewRequestScreen({
   const requestId = useNewRequestId(prefill?.requestId);
   const requestForm = useRequestForm(prefill ?? {}, null);
   const { form, quote } = requestForm;
-  const recentClients = useRecentClients();
   const submission = useSubmission<NewRequestAction>();
   const leaveGuard = useLeaveGuard(
     form.formState.isDirty,
@@ -97,7 +95,7 @@ export default function NewRequestScreen({
     >
       <PriceFields requestForm={requestForm} shouldFocusAmount={!prefill} />
       {sourceNote && <Banner tone="info" icon={Info} message={sourceNote} />}
-      <ClientFields form={form} recentClients={recentClients} />
+      <ClientFields form={form} hasSuggestions />
       <StyledText
         variant="caption"
         color="tertiary"

@@ -13,6 +13,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../components/common/Banner';
+import DeferredContent from '../../components/common/DeferredContent';
 import MenuRow from '../../components/common/MenuRow';
 import RoundButton from '../../components/common/RoundButton';
 import RowGroup from '../../components/common/RowGroup';
@@ -135,12 +136,14 @@ export default function RequestDetail({ request, isSyncPending }: Props) {
         </RowGroup>
       )}
       {isOwed && (
-        <RequestTools
-          request={request}
-          onAddPayment={() => setSheet('payment')}
-          onRequote={hasRateChanged && !isOutdated ? handleRequote : null}
-          onRemind={() => setSheet('reminder')}
-        />
+        <DeferredContent>
+          <RequestTools
+            request={request}
+            onAddPayment={() => setSheet('payment')}
+            onRequote={hasRateChanged && !isOutdated ? handleRequote : null}
+            onRemind={() => setSheet('reminder')}
+          />
+        </DeferredContent>
       )}
       {sheet === 'delete' && (
         <DeleteRequestSheet

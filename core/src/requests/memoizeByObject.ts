@@ -1,0 +1,11 @@
+/** Caches `compute` for each argument, by identity. An argument must never be mutated. */
+export function memoizeByObject<Argument extends object>(
+  compute: (argument: Argument) => string,
+): (argument: Argument) => string {
+  const results = new WeakMap<Argument, string>();
+  return argument => {
+    const result = results.get(argument) ?? compute(argument);
+    results.set(argument, result);
+    return result;
+  };
+}
