@@ -7,10 +7,9 @@ jest.mock('@notifee/react-native', () => ({
   onBackgroundEvent: jest.fn(),
   cancelDisplayedNotifications: jest.fn(),
 }));
-jest.mock('@react-native-async-storage/async-storage', () => ({
-  createAsyncStorage: require('../../../../dev/fakes/createFakeStorage')
-    .createFakeStorage,
-}));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
 jest.mock('@react-native-clipboard/clipboard', () => ({}));
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),

@@ -9,6 +9,7 @@ import { createKeychainBiometricsService } from '../biometrics/createKeychainBio
 import { createNativePushService } from '../push/createNativePushService';
 import type { Services } from '../services';
 import { createAppStateService } from './createAppStateService';
+import { createChunkedStorage } from './createChunkedStorage';
 import { createConnectivityService } from './createConnectivityService';
 import { createDeviceService } from './createDeviceService';
 import { createSharingService } from './createSharingService';
@@ -24,7 +25,7 @@ export function createNativeServices({
   createFirebase,
   appStoreId,
 }: Settings): Services {
-  const storage = createAsyncStorage('morocota');
+  const storage = createChunkedStorage(createAsyncStorage('morocota'));
   const firebase = createFirebase(getReactNativePersistence(storage));
   const appState = createAppStateService();
   const clock = createSystemClock(appState);
