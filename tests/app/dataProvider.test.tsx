@@ -177,6 +177,15 @@ describe('rates', () => {
     await waitFor(() => expect(countRateReads()).toBe(2));
   });
 
+  test('are fetched on the fifth tick although the first one was late', async () => {
+    fakes.clock.advance(40);
+    await launchWithRates();
+
+    await advanceClock(5 * MINUTE_MS - 40);
+
+    await waitFor(() => expect(countRateReads()).toBe(2));
+  });
+
   test('are fetched on the next tick after a failure', async () => {
     const restoreNetwork = network.intercept('rateSummaries', 'fail');
     const { result } = await launchHook(useRates);

@@ -43,7 +43,10 @@ export function createRateCache({
   getNow,
 }: RateCacheSettings): RateCache {
   async function fetchRates(): Promise<CachedRates> {
-    const requestedAt = getNow().toISOString();
+    // In whole seconds, or timer jitter could make the fifth minute tick too early.
+    const requestedAt = new Date(
+      Math.floor(getNow().getTime() / 1000) * 1000,
+    ).toISOString();
     const document = await fetchDocument<RateSummaryDocument>(
       connection,
       RATE_SUMMARY_PATH,
