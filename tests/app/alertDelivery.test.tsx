@@ -178,7 +178,7 @@ test("tapping an alert opens that rate's History", async () => {
   );
 
   expect(
-    await screen.findByRole('tab', { name: /euro/i, selected: true }),
+    await screen.findByRole('button', { name: /euro/i, selected: true }),
   ).toBeVisible();
 });
 

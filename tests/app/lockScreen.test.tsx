@@ -11,11 +11,16 @@ import {
 } from '../support/lockInteractions';
 import { readLoginCode, readUserDocuments } from '../support/server';
 
+const TABS = { name: /^(Rates|Calculator|Requests|Assistant)$/ };
+
 afterEach(() => jest.restoreAllMocks());
 
 /** Includes tabs that are mounted but hidden. */
 function countMountedTabs() {
-  return screen.queryAllByRole('tab', { includeHiddenElements: true }).length;
+  return screen.queryAllByRole('button', {
+    ...TABS,
+    includeHiddenElements: true,
+  }).length;
 }
 
 /** Makes reads of the lock setting return `getResult()`. */
@@ -42,7 +47,7 @@ describe('launch', () => {
     await screen.findByText(LOCK_TITLE);
     expect(countMountedTabs()).toBe(0);
     await unlockApp(device);
-    expect(await screen.findAllByRole('tab')).toHaveLength(4);
+    expect(await screen.findAllByRole('button', TABS)).toHaveLength(4);
   });
 
   test('no screen mounts before the setting is read', async () => {
@@ -56,7 +61,7 @@ describe('launch', () => {
     await waitFor(() => expect(finishRead).toBeDefined());
     expect(countMountedTabs()).toBe(0);
     finishRead(null);
-    expect(await screen.findAllByRole('tab')).toHaveLength(4);
+    expect(await screen.findAllByRole('button', TABS)).toHaveLength(4);
   });
 
   test('an unreadable setting locks until a read shows that the lock is off', async () => {
@@ -69,7 +74,7 @@ describe('launch', () => {
     await screen.findByText(LOCK_TITLE);
     read.mockRestore();
     await pressButton('Unlock');
-    expect(await screen.findAllByRole('tab')).toHaveLength(4);
+    expect(await screen.findAllByRole('button', TABS)).toHaveLength(4);
   });
 
   test('a launch in the background prompts only once the app is active', async () => {
@@ -100,9 +105,9 @@ describe('resume', () => {
 
   test('with the lock off, a long background period changes nothing', async () => {
     const device = await launchApp();
-    await screen.findAllByRole('tab');
+    await screen.findAllByRole('button', TABS);
     await resumeAfter(device, 120_000);
-    expect(screen.getAllByRole('tab')).toHaveLength(4);
+    expect(screen.getAllByRole('button', TABS)).toHaveLength(4);
     expect(device.biometrics.getPromptCount()).toBe(0);
   });
 

@@ -27,7 +27,7 @@ async function submitEmail(text: string) {
 }
 
 function findRatesTab() {
-  return screen.findByRole('tab', { name: 'Rates', selected: true });
+  return screen.findByRole('button', { name: 'Rates', selected: true });
 }
 
 describe('e-mail', () => {

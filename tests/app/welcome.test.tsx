@@ -33,7 +33,7 @@ test('Create first request opens New request above Rates', async () => {
   await pressButton('Back');
 
   expect(
-    await screen.findByRole('tab', { name: 'Rates', selected: true }),
+    await screen.findByRole('button', { name: 'Rates', selected: true }),
   ).toBeOnTheScreen();
 });
 
@@ -41,9 +41,11 @@ test('Welcome skipped offline does not return after a restart', async () => {
   await screen.findByText('Welcome');
   await app.setIsOnline(false);
   await pressButton('Skip');
-  await screen.findByRole('tab', { name: 'Rates' });
+  await screen.findByRole('button', { name: 'Rates' });
 
   await app.restart();
 
-  expect(await screen.findByRole('tab', { name: 'Rates' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Rates' }),
+  ).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { TAB_ROLE } from '../../mobile/src/components/common/tabRole';
 
 type Name = string | RegExp;
 
@@ -12,7 +13,7 @@ export function pressButton(name: Name, scope = screen) {
 }
 
 export function pressTab(name: Name, scope = screen) {
-  return pressControl('tab', name, scope);
+  return pressControl(TAB_ROLE, name, scope);
 }
 
 /** Replaces the text of the field with `label`. */

@@ -8,6 +8,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import StyledText from '../components/common/StyledText';
+import { TAB_ROLE } from '../components/common/tabRole';
 import Touchable from '../components/common/Touchable';
 import { colors, tw } from '../theme';
 import type { TabRoutes } from './routes';
@@ -64,7 +65,7 @@ const TabButton = memo(function TabButtonContent({
   const color = isSelected ? 'accent' : 'tertiary';
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-selected={isSelected}
       onPress={() => onSelect(name)}
       style={tw`min-h-14 flex-1 items-center justify-center gap-0.5 pt-1`}

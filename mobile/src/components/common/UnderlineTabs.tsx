@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { tw } from '../../theme';
 import StyledText from './StyledText';
+import { TAB_ROLE } from './tabRole';
 import Touchable from './Touchable';
 
 type Props<Value extends string> = {
@@ -31,7 +32,7 @@ export default function UnderlineTabs<Value extends string>({
         return (
           <Touchable
             key={tab.value}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             // With large text, the initial tab can be off the screen.
             onLayout={({ nativeEvent: { layout } }) =>
