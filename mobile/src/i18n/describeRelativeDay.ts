@@ -21,7 +21,7 @@ export function describeRelativeDay(
     return t('requests.today');
   }
   if (dayCount === 1) {
-    return t('requests.yesterday');
+    return t('common.yesterday');
   }
   if (dayCount <= MAX_RELATIVE_DAY_COUNT) {
     return t('requests.daysAgo', { dayCount });

@@ -27,7 +27,7 @@ export function describeReply(reply: AssistantReply, t: TFunction): string {
             `${t(`common.rateName.${key}`)} ${formatBs(value)}`,
         ),
         ...(reply.gap
-          ? [`${t('assistant.gap')} ${formatBs(reply.gap.gapBs)}`]
+          ? [`${t('common.gap')} ${formatBs(reply.gap.gapBs)}`]
           : []),
       ].join(', ');
   }

@@ -66,7 +66,7 @@ export function describeTimestamp(rate: Rate, context: TextContext): string {
     return `${capitalizeText(day)} · ${time}`;
   }
   const isToday = rate.valueDate === today;
-  const dayText = t(isToday ? 'rates.inEffect' : 'rates.valueDate', { day });
+  const dayText = t(isToday ? 'rates.inEffect' : 'common.valueDate', { day });
   return `${dayText} · ${t('rates.checked', { time })}`;
 }
 
@@ -101,7 +101,7 @@ export function formatRatesMessage(
     [t('rates.messageTitle', { day })],
     [
       ...overviews.map(({ rate }) => formatLine(getName(rate), rate)),
-      ...(gap ? [`${t('rates.gap')}: ${formatGap(gap, language)}`] : []),
+      ...(gap ? [`${t('common.gap')}: ${formatGap(gap, language)}`] : []),
     ],
     overviews.flatMap(({ rate, nextRate }) =>
       nextRate
@@ -141,6 +141,6 @@ function describeFetchTime(
     return time;
   }
   return day === addDays(today, -1)
-    ? `${t('rates.yesterday')}, ${time}`
+    ? `${t('common.yesterday')}, ${time}`
     : `${formatDay(day, 'short', language)}, ${time}`;
 }

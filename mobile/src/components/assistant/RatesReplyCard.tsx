@@ -31,7 +31,7 @@ export default function RatesReplyCard({ reply, onOpenHistory }: Props) {
     <Card style={tw`py-1`}>
       {gap && (
         <View accessible style={tw`border-b border-line py-3`}>
-          <StyledText color="secondary">{t('assistant.gap')}</StyledText>
+          <StyledText color="secondary">{t('common.gap')}</StyledText>
           <AmountText
             text={formatPercent(gap.gapPct, language)}
             color="accent"
@@ -88,7 +88,7 @@ function describeRateTime(
 ): string {
   if (rate.key === 'BCV_USD' || rate.key === 'BCV_EUR') {
     const day = formatNumericDay(rate.valueDate);
-    return t('assistant.valueDate', { day });
+    return t('common.valueDate', { day });
   }
   const day = formatNumericDay(getCaracasDay(rate.fetchedAt));
   return `${day} · ${formatTime(rate.fetchedAt, language)}`;

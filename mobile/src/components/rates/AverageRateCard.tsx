@@ -47,7 +47,7 @@ export default function AverageRateCard({
           style={tw`shrink flex-row flex-wrap items-center justify-center gap-x-1`}
         >
           <StyledText variant="caption" color="secondary">
-            {t('rates.gap')}
+            {t('common.gap')}
           </StyledText>
           <StyledText color="accent" weight="semibold" align="center">
             {formatGap(gap, language)}

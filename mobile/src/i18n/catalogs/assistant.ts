@@ -29,8 +29,6 @@ const es = {
   limitMessage: 'Puedes escribir de nuevo mañana.',
   remaining_one: 'Te queda 1 mensaje hoy',
   remaining_other: 'Te quedan {{count}} mensajes hoy',
-  gap: 'Brecha',
-  valueDate: 'Fecha valor {{day}}',
   openCalculator: 'Abrir en la calculadora',
   draft: {
     title: 'Cobro a {{clientLabel}}',
@@ -108,8 +106,6 @@ const en: typeof es = {
   limitMessage: 'You can write again tomorrow.',
   remaining_one: '1 message left today',
   remaining_other: '{{count}} messages left today',
-  gap: 'Gap',
-  valueDate: 'Value date {{day}}',
   openCalculator: 'Open in calculator',
   draft: {
     title: 'Request to {{clientLabel}}',

@@ -50,6 +50,9 @@ const es = {
   rateMissing: 'No disponible por ahora.',
   rateDollarBased: 'Se calcula con el dólar, no con el euro.',
   stale: 'Desactualizada',
+  gap: 'Brecha',
+  valueDate: 'Fecha valor {{day}}',
+  yesterday: 'ayer',
   crashTitle: 'Algo salió mal',
   crashMessage: 'Tus cobros siguen guardados. Vuelve a intentarlo.',
 };
@@ -101,6 +104,9 @@ const en: typeof es = {
   rateMissing: 'Not available right now.',
   rateDollarBased: 'Based on the dollar, not the euro.',
   stale: 'Stale',
+  gap: 'Gap',
+  valueDate: 'Value date {{day}}',
+  yesterday: 'yesterday',
   crashTitle: 'Something went wrong',
   crashMessage: 'Your requests are still saved. Please try again.',
 };

@@ -3,7 +3,8 @@ const es = {
   hint: {
     faceId: 'Usa Face ID o el código de tu teléfono.',
     touchId: 'Usa Touch ID o el código de tu teléfono.',
-    biometrics: 'Usa tu huella, tu rostro o el código de tu teléfono.',
+    // Android 10 and older have no passcode fallback.
+    biometrics: 'Usa tu huella o tu rostro.',
   },
   unlock: 'Desbloquear',
   prompt: {
@@ -45,7 +46,7 @@ const en: typeof es = {
   hint: {
     faceId: 'Use Face ID or your passcode.',
     touchId: 'Use Touch ID or your passcode.',
-    biometrics: 'Use your fingerprint, face or passcode.',
+    biometrics: 'Use your fingerprint or face.',
   },
   unlock: 'Unlock',
   prompt: {
