@@ -12,11 +12,11 @@ test.each([
   { type: 'draft_request', rateType: 'BCV_EUR' },
   { type: 'clarify', reason: 'How much?' },
   { type: 'unknown' },
-])('createAssistantActionSchema() rejects %j', action => {
+])('the action schema rejects %j', action => {
   expect(createAssistantActionSchema().validate(action).error).toBeDefined();
 });
 
-test('createAssistantActionSchema() drops unlisted keys', () => {
+test('the action schema drops unlisted keys', () => {
   const action = { type: 'rate', sources: ['AVG'], valueBs: 1 };
 
   expect(createAssistantActionSchema().validate(action).value).toEqual({

@@ -3,6 +3,7 @@ import {
   createPaymentProfileFormSchema,
   type PaymentProfileFormInput,
 } from '@morocota/core';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatPaymentDetails } from '../../i18n/requestMessages';
@@ -15,7 +16,8 @@ type Props = { input: Partial<PaymentProfileFormInput> };
 /** Renders nothing until `input` is valid. */
 export default function PaymentDetailsPreview({ input }: Props) {
   const { t } = useTranslation();
-  const { error, value } = createPaymentProfileFormSchema().validate(input);
+  const [schema] = useState(createPaymentProfileFormSchema);
+  const { error, value } = schema.validate(input);
   if (error !== undefined) {
     return null;
   }

@@ -1,7 +1,7 @@
 import { joiResolver } from '@hookform/resolvers/joi';
 import { createSignInFormSchema } from '@morocota/core';
 import Info from 'lucide-react-native/icons/info';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
@@ -34,8 +34,9 @@ export default function SignInScreen({
   const { signOutReason } = useSession();
   const { pendingEmail } = usePendingLogin();
   const { requestCode, isSending, errorMessage } = useRequestLogin();
+  const [schema] = useState(createSignInFormSchema);
   const { control, handleSubmit, setValue } = useForm({
-    resolver: joiResolver(createSignInFormSchema()),
+    resolver: joiResolver(schema),
     defaultValues: { email: '' },
   });
   const { field, fieldState } = useController({ control, name: 'email' });
