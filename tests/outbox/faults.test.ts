@@ -4,6 +4,7 @@ import {
   buildMarkPaidMutation,
   buildRecordSendMutation,
 } from '../../mobile/src/api/requestMutations';
+import { readUserDocuments } from '../support/server';
 import {
   buildNewRequestMutation,
   NOW,
@@ -11,7 +12,7 @@ import {
   waitUntil,
 } from './setUpPhones';
 
-const { startWithRequest, readRequest, readDocuments } = setUpPhones();
+const { startWithRequest, readRequest } = setUpPhones();
 
 describe('a restart', () => {
   test('right after Save creates the request once', async () => {
@@ -25,7 +26,7 @@ describe('a restart', () => {
     expect(await readRequest(create.documentId)).toEqual(create.fields);
     expect(phone.getEntries()).toEqual([]);
     expect(
-      await readDocuments('appliedMutations', account.userId),
+      await readUserDocuments('appliedMutations', account.userId),
     ).toHaveLength(1);
   });
 
@@ -174,7 +175,7 @@ test('a week offline, with a restart every day, applies every write once', async
 
   await phone.synchronize();
 
-  const serverRequests = await readDocuments('requests', account.userId);
+  const serverRequests = await readUserDocuments('requests', account.userId);
   expect(new Set(serverRequests)).toEqual(new Set(offlineRequests));
   expect(serverRequests.map(({ sentCount }) => sentCount)).toEqual(
     Array(14).fill(1),
@@ -182,9 +183,9 @@ test('a week offline, with a restart every day, applies every write once', async
   expect(serverRequests.filter(({ status }) => status === 'paid')).toHaveLength(
     7,
   );
-  expect(await readDocuments('appliedMutations', account.userId)).toHaveLength(
-    36,
-  );
+  expect(
+    await readUserDocuments('appliedMutations', account.userId),
+  ).toHaveLength(36);
 });
 
 describe('full storage', () => {

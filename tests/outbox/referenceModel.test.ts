@@ -14,9 +14,10 @@ import {
   buildRequoteMutation,
 } from '../../mobile/src/api/requestMutations';
 import { buildPayment, buildRequest } from '../fixtures/requestFixtures';
+import { readUserDocuments } from '../support/server';
 import { buildQuote, NOW, setUpPhones, type Phone } from './setUpPhones';
 
-const { seedAccount, addPhone, closePhones, readDocuments } = setUpPhones();
+const { seedAccount, addPhone, closePhones } = setUpPhones();
 
 // The model is an array of requests, changed in place with no queue, cache or
 // network. Each action changes it and returns the mutation that the app would
@@ -184,10 +185,10 @@ test(
           expect(phone.getEntries()).toEqual([]);
           expect(sortById(phone.getRequests())).toEqual(sortById(model));
           expect(
-            sortById(await readDocuments('requests', account.userId)),
+            sortById(await readUserDocuments('requests', account.userId)),
           ).toEqual(sortById(model));
           expect(
-            await readDocuments('appliedMutations', account.userId),
+            await readUserDocuments('appliedMutations', account.userId),
           ).toHaveLength(mutationCount);
         })
         .afterEach(async () => {

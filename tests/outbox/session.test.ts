@@ -1,6 +1,7 @@
 import { createSessionToken } from '../../functions/src/auth/createSessionToken';
 import { buildRecordSendMutation } from '../../mobile/src/api/requestMutations';
 import { readUserId } from '../../mobile/src/store/storedUserId';
+import { readUserDocuments } from '../support/server';
 import {
   buildNewRequestMutation,
   NOW,
@@ -9,8 +10,7 @@ import {
   type Phone,
 } from './setUpPhones';
 
-const { admin, startWithRequest, seedAccount, readRequest, readDocuments } =
-  setUpPhones();
+const { admin, startWithRequest, seedAccount, readRequest } = setUpPhones();
 
 async function listUserKeys(phone: Phone) {
   return (await phone.storage.getAllKeys()).filter(key =>
@@ -165,6 +165,6 @@ describe('sign-out', () => {
 
     await phone.session.signOut();
 
-    expect(await readDocuments('pushTokens', userId)).toEqual([]);
+    expect(await readUserDocuments('pushTokens', userId)).toEqual([]);
   });
 });

@@ -136,6 +136,20 @@ describe('an offline write', () => {
     expect(phone.getRequest(requestId).payments).toEqual([]);
   });
 
+  test('that marks an already paid request paid keeps the first paidAt', async () => {
+    const { phone, otherPhone, requestId } = await startTwoPhones();
+    await phone.enqueueOffline(
+      buildMarkPaidMutation(requestId, '2027-02-01T14:00:00.000Z'),
+    );
+    await send(otherPhone, buildMarkPaidMutation(requestId, NOW));
+
+    await phone.synchronize();
+
+    expect((await readRequest(requestId)).paidAt).toBe(NOW);
+    expect(phone.getEntries()).toEqual([]);
+    await waitUntil(() => phone.getRequest(requestId).paidAt === NOW);
+  });
+
   test('that deletes an already deleted request succeeds', async () => {
     const { phone, otherPhone, requestId } = await startTwoPhones();
     await phone.enqueueOffline(buildDeleteMutation(requestId));

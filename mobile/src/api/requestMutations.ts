@@ -49,11 +49,18 @@ export function buildRequoteMutation(
   };
 }
 
+/** Keeps the `paidAt` of a request that another device has already marked paid. */
 export function buildMarkPaidMutation(
   requestId: string,
   paidAt: string,
 ): Mutation {
-  return buildUpdate(requestId, { fields: { status: 'paid', paidAt } });
+  return {
+    ...buildUpdate(requestId, { fields: { status: 'paid', paidAt } }),
+    precondition: {
+      expectedFields: { status: 'pending' },
+      onConflict: 'omitFields',
+    },
+  };
 }
 
 export function buildReopenMutation(requestId: string): Mutation {
