@@ -43,6 +43,7 @@ export default function ScreenLayout({
           <ScrollView
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
+            style={tw`flex-1`}
             contentContainerStyle={tw`grow gap-3 px-4 pb-4`}
           >
             {children}
@@ -50,7 +51,18 @@ export default function ScreenLayout({
         ) : (
           <View style={tw`flex-1`}>{children}</View>
         )}
-        {footer && <View style={tw`gap-2 px-4 pb-3 pt-2`}>{footer}</View>}
+        {footer && (
+          // Scrolls only if large text and the keyboard leave less than its height.
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            scrollsToTop={false}
+            style={tw`grow-0`}
+            contentContainerStyle={tw`gap-2 px-4 pb-3 pt-2`}
+          >
+            {footer}
+          </ScrollView>
+        )}
       </View>
     </KeyboardAvoidingView>
   );
