@@ -44,13 +44,22 @@ test('a long value that was stored in one row reads back whole', async () => {
   expect(await createStorage({ list: value }).getItem('list')).toBe(value);
 });
 
-test('a removed value reads as null', async () => {
+test('a removed value leaves no chunk', async () => {
   const storage = createStorage();
   await storage.setItem('list', 'a'.repeat(CHUNK_LENGTH * 2));
 
   await storage.removeItem('list');
 
-  expect(await storage.getItem('list')).toBeNull();
+  expect(await storage.getAllKeys()).toEqual([]);
+});
+
+test('a shorter value leaves no chunk of the previous one', async () => {
+  const storage = createStorage();
+  await storage.setItem('list', 'a'.repeat(CHUNK_LENGTH * 2));
+
+  await storage.setItem('list', 'b');
+
+  expect(await storage.getAllKeys()).toEqual(['list']);
 });
 
 test("every chunk is listed under its value's key", async () => {

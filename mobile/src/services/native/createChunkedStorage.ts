@@ -24,18 +24,29 @@ export function createChunkedStorage(storage: AtomicStorage): KeyValueStorage {
       : chunk + ((await readChunks(key, index + 1)) ?? '');
   }
 
+  async function removeChunks(key: string, startIndex: number): Promise<void> {
+    const chunkKey = getChunkKey(key, startIndex);
+    if ((await storage.getItem(chunkKey)) !== null) {
+      await storage.removeItem(chunkKey);
+      await removeChunks(key, startIndex + 1);
+    }
+  }
+
   return {
     getItem: key => readChunks(key, 0),
-    setItem: (key, value) =>
-      storage.setMany(
+    async setItem(key, value) {
+      const chunks = splitText(value);
+      await storage.setMany(
         Object.fromEntries(
-          splitText(value).map((chunk, index) => [
-            getChunkKey(key, index),
-            chunk,
-          ]),
+          chunks.map((chunk, index) => [getChunkKey(key, index), chunk]),
         ),
-      ),
-    removeItem: key => storage.removeItem(key),
+      );
+      await removeChunks(key, chunks.length);
+    },
+    async removeItem(key) {
+      await storage.removeItem(key);
+      await removeChunks(key, 1);
+    },
     // Includes the chunk keys, so that clearing a prefix removes them too.
     getAllKeys: () => storage.getAllKeys(),
   };
