@@ -3,7 +3,7 @@ import { acceptValue, rejectValue, type ParseResult } from './parseResult';
 import { normalizeText } from './text';
 
 export const MAX_AMOUNT = 10_000_000;
-export const MAX_CUSTOM_RATE = 1_000_000;
+const MAX_CUSTOM_RATE = 1_000_000;
 
 type NumberParts = { integer: string; fraction: string; isGrouped: boolean };
 type NumberField = { name: string; maxValue: number; maxDecimals: number };

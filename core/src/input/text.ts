@@ -22,8 +22,8 @@ export function createSearchKey(text: string): string {
     .toLowerCase();
 }
 
-export const MAX_CLIENT_LABEL_LENGTH = 60;
-export const MAX_CONCEPT_LENGTH = 120;
+const MAX_CLIENT_LABEL_LENGTH = 60;
+const MAX_CONCEPT_LENGTH = 120;
 
 export function parseClientLabel(text: string): ParseResult<string> {
   const label = normalizeText(text);

@@ -19,7 +19,7 @@ export function formatDecimal(
 }
 
 /** Omits the decimals of an integer: `1.500`, `12,50`. */
-export function formatCompactDecimal(value: number): string {
+function formatCompactDecimal(value: number): string {
   return formatDecimal(value, Number.isInteger(value) ? 0 : MONEY_DECIMALS);
 }
 
