@@ -113,7 +113,7 @@ describe('older pages', () => {
   test('a request reopened from one survives an offline restart', async () => {
     const { phone } = await startWithOlderRequests();
     const [request] = await phone.getRequestCache().loadPage(OLDER_PAGES, null);
-    await phone.enqueueOffline(buildReopenMutation(request.id));
+    await phone.enqueueOffline(buildReopenMutation(request.id, request.paidAt));
 
     await phone.restart();
 

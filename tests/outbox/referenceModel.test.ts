@@ -29,11 +29,12 @@ const USER_ACTIONS = {
     return buildRecordSendMutation(request.id, NOW);
   },
   toggleStatus(request) {
+    const { paidAt } = request;
     const isPaid = request.status === 'paid';
     request.status = isPaid ? 'pending' : 'paid';
     request.paidAt = isPaid ? null : NOW;
     return isPaid
-      ? buildReopenMutation(request.id)
+      ? buildReopenMutation(request.id, paidAt)
       : buildMarkPaidMutation(request.id, NOW);
   },
   edit(request, value) {
@@ -45,8 +46,9 @@ const USER_ACTIONS = {
       return null;
     }
     const quote = buildQuote(request.amount, 1000 + value);
+    const mutation = buildRequoteMutation(request, quote);
     Object.assign(request, quote);
-    return buildRequoteMutation(request.id, quote);
+    return mutation;
   },
   editPrice(request, value) {
     if (request.status === 'paid') {
@@ -80,7 +82,7 @@ const USER_ACTIONS = {
     }
     const payment = buildPayment({ id: randomUUID(), amountBs: 1 + value });
     request.payments.push(payment);
-    return buildAppendPaymentMutation(request.id, payment);
+    return buildAppendPaymentMutation(request, payment);
   },
   removePayment(request, value) {
     if (request.status === 'paid' || request.payments.length === 0) {

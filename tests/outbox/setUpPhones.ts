@@ -52,21 +52,26 @@ export function setUpPhones() {
     return phone;
   }
 
+  /** A signed-in phone that has cached its account's one pending request. */
+  async function startWithRequest() {
+    const account = await seedAccount({
+      requests: [{ clientLabel: 'Carlos M.', amount: 20, rateUsed: 950.7704 }],
+    });
+    const phone = await addPhone(account);
+    return { account, phone, requestId: account.requestIds[0] };
+  }
+
   return {
     admin,
     seedAccount,
     addPhone,
     closePhones,
 
-    /** A signed-in phone that has cached its account's one pending request. */
-    async startWithRequest() {
-      const account = await seedAccount({
-        requests: [
-          { clientLabel: 'Carlos M.', amount: 20, rateUsed: 950.7704 },
-        ],
-      });
-      const phone = await addPhone(account);
-      return { account, phone, requestId: account.requestIds[0] };
+    startWithRequest,
+
+    async startTwoPhones() {
+      const started = await startWithRequest();
+      return { ...started, otherPhone: await addPhone(started.account) };
     },
 
     readRequest: (requestId: string) => readDocument(`requests/${requestId}`),
@@ -90,6 +95,11 @@ export function buildQuote(amount: number, rateValue: number) {
     { value: rateValue, valueDate: '2027-01-11' },
     new Date(NOW),
   );
+}
+
+export async function sendMutation(phone: Phone, mutation) {
+  await phone.outbox.enqueue(mutation);
+  await phone.synchronize();
 }
 
 export async function waitUntil(isDone: () => boolean | Promise<boolean>) {

@@ -7,29 +7,18 @@ import {
   buildRecordSendMutation,
   buildRemovePaymentMutation,
   buildReopenMutation,
-  buildRequoteMutation,
 } from '../../mobile/src/api/requestMutations';
 import { buildPayment } from '../fixtures/requestFixtures';
 import {
   buildNewRequestMutation,
-  buildQuote,
   NOW,
+  sendMutation,
   setUpPhones,
   waitUntil,
   type Phone,
 } from './setUpPhones';
 
-const { startWithRequest, addPhone, readRequest } = setUpPhones();
-
-async function startTwoPhones() {
-  const { account, phone, requestId } = await startWithRequest();
-  return { account, phone, otherPhone: await addPhone(account), requestId };
-}
-
-async function send(phone: Phone, mutation) {
-  await phone.outbox.enqueue(mutation);
-  await phone.synchronize();
-}
+const { startTwoPhones, readRequest } = setUpPhones();
 
 /** Applies `mutation` on the server while its entry stays pending. */
 async function sendWithoutAcknowledgement(phone: Phone, mutation) {
@@ -45,7 +34,10 @@ describe('a replay', () => {
     const { account, phone, otherPhone } = await startTwoPhones();
     const create = buildNewRequestMutation(account.userId);
     await sendWithoutAcknowledgement(phone, create);
-    await send(otherPhone, buildMarkPaidMutation(create.documentId, NOW));
+    await sendMutation(
+      otherPhone,
+      buildMarkPaidMutation(create.documentId, NOW),
+    );
 
     await phone.synchronize();
 
@@ -58,9 +50,12 @@ describe('a replay', () => {
 
   test('of a reopen does not reopen a request that another device paid', async () => {
     const { phone, otherPhone, requestId } = await startTwoPhones();
-    await send(phone, buildMarkPaidMutation(requestId, NOW));
-    await sendWithoutAcknowledgement(phone, buildReopenMutation(requestId));
-    await send(otherPhone, buildMarkPaidMutation(requestId, NOW));
+    await sendMutation(phone, buildMarkPaidMutation(requestId, NOW));
+    await sendWithoutAcknowledgement(
+      phone,
+      buildReopenMutation(requestId, NOW),
+    );
+    await sendMutation(otherPhone, buildMarkPaidMutation(requestId, NOW));
 
     await phone.synchronize();
 
@@ -71,7 +66,7 @@ describe('a replay', () => {
     const { account, phone, otherPhone } = await startTwoPhones();
     const create = buildNewRequestMutation(account.userId);
     await sendWithoutAcknowledgement(phone, create);
-    await send(otherPhone, buildDeleteMutation(create.documentId));
+    await sendMutation(otherPhone, buildDeleteMutation(create.documentId));
 
     await phone.synchronize();
 
@@ -86,7 +81,7 @@ describe('a replay', () => {
       phone,
       buildRecordSendMutation(requestId, NOW),
     );
-    await send(otherPhone, buildDeleteMutation(requestId));
+    await sendMutation(otherPhone, buildDeleteMutation(requestId));
 
     await phone.synchronize();
 
@@ -100,7 +95,7 @@ describe('an offline write', () => {
     await phone.enqueueOffline(
       buildEditMutation(requestId, { concept: 'Barba' }, null),
     );
-    await send(otherPhone, buildMarkPaidMutation(requestId, NOW));
+    await sendMutation(otherPhone, buildMarkPaidMutation(requestId, NOW));
 
     await phone.synchronize();
 
@@ -113,7 +108,7 @@ describe('an offline write', () => {
   test('to a request that another device deleted is rejected as not-found', async () => {
     const { phone, otherPhone, requestId } = await startTwoPhones();
     await phone.enqueueOffline(buildMarkPaidMutation(requestId, NOW));
-    await send(otherPhone, buildDeleteMutation(requestId));
+    await sendMutation(otherPhone, buildDeleteMutation(requestId));
 
     await phone.synchronize();
 
@@ -128,7 +123,7 @@ describe('an offline write', () => {
     await phone.enqueueOffline(
       buildAddPaymentMutation(phone.getRequest(requestId), buildPayment()),
     );
-    await send(otherPhone, buildMarkPaidMutation(requestId, NOW));
+    await sendMutation(otherPhone, buildMarkPaidMutation(requestId, NOW));
 
     await phone.synchronize();
 
@@ -136,24 +131,10 @@ describe('an offline write', () => {
     expect(phone.getRequest(requestId).payments).toEqual([]);
   });
 
-  test('that marks an already paid request paid keeps the first paidAt', async () => {
-    const { phone, otherPhone, requestId } = await startTwoPhones();
-    await phone.enqueueOffline(
-      buildMarkPaidMutation(requestId, '2027-02-01T14:00:00.000Z'),
-    );
-    await send(otherPhone, buildMarkPaidMutation(requestId, NOW));
-
-    await phone.synchronize();
-
-    expect((await readRequest(requestId)).paidAt).toBe(NOW);
-    expect(phone.getEntries()).toEqual([]);
-    await waitUntil(() => phone.getRequest(requestId).paidAt === NOW);
-  });
-
   test('that deletes an already deleted request succeeds', async () => {
     const { phone, otherPhone, requestId } = await startTwoPhones();
     await phone.enqueueOffline(buildDeleteMutation(requestId));
-    await send(otherPhone, buildDeleteMutation(requestId));
+    await sendMutation(otherPhone, buildDeleteMutation(requestId));
 
     await phone.synchronize();
 
@@ -184,9 +165,9 @@ describe('partial payments', () => {
   test("a removal keeps the other device's payment", async () => {
     const { phone, otherPhone, requestId } = await startTwoPhones();
     const request = phone.getRequest(requestId);
-    await send(phone, buildAddPaymentMutation(request, first));
+    await sendMutation(phone, buildAddPaymentMutation(request, first));
     await phone.enqueueOffline(buildRemovePaymentMutation(requestId, first));
-    await send(otherPhone, buildAddPaymentMutation(request, second));
+    await sendMutation(otherPhone, buildAddPaymentMutation(request, second));
 
     await phone.synchronize();
 
@@ -194,70 +175,10 @@ describe('partial payments', () => {
   });
 });
 
-describe('a write from an outdated balance', () => {
-  const settlingPayment = buildPayment({ id: 'settling', amountBs: 19015.41 });
-
-  test('that requotes is rejected, and keeps the new amount', async () => {
-    const { phone, otherPhone, requestId } = await startTwoPhones();
-    await phone.enqueueOffline(
-      buildRequoteMutation(requestId, buildQuote(20, 1000)),
-    );
-    await send(
-      otherPhone,
-      buildEditMutation(requestId, {}, buildQuote(50, 950.7704)),
-    );
-
-    await phone.synchronize();
-
-    expect((await readRequest(requestId)).amount).toBe(50);
-    expect(phone.getSyncStatus(requestId)).toBe('rejected');
-  });
-
-  test('that settles a since raised amount keeps the payment and stays pending', async () => {
-    const { phone, otherPhone, requestId } = await startTwoPhones();
-    await phone.enqueueOffline(
-      buildAddPaymentMutation(phone.getRequest(requestId), settlingPayment),
-    );
-    await send(
-      otherPhone,
-      buildEditMutation(requestId, {}, buildQuote(50, 950.7704)),
-    );
-
-    await phone.synchronize();
-
-    expect(await readRequest(requestId)).toMatchObject({
-      status: 'pending',
-      payments: [settlingPayment],
-    });
-    await waitUntil(() => phone.getRequest(requestId).status === 'pending');
-  });
-
-  test('that counts on a since removed payment stays pending', async () => {
-    const { phone, otherPhone, requestId } = await startTwoPhones();
-    const first = buildPayment({ id: 'first', amountBs: 10000 });
-    const rest = buildPayment({ id: 'rest', amountBs: 9015.41 });
-    await send(
-      phone,
-      buildAddPaymentMutation(phone.getRequest(requestId), first),
-    );
-    await phone.enqueueOffline(
-      buildAddPaymentMutation(phone.getRequest(requestId), rest),
-    );
-    await send(otherPhone, buildRemovePaymentMutation(requestId, first));
-
-    await phone.synchronize();
-
-    expect(await readRequest(requestId)).toMatchObject({
-      status: 'pending',
-      payments: [rest],
-    });
-  });
-});
-
 test('sends from two devices are both counted', async () => {
   const { phone, otherPhone, requestId } = await startTwoPhones();
   await phone.enqueueOffline(buildRecordSendMutation(requestId, NOW));
-  await send(otherPhone, buildRecordSendMutation(requestId, NOW));
+  await sendMutation(otherPhone, buildRecordSendMutation(requestId, NOW));
 
   await phone.synchronize();
 
@@ -266,7 +187,7 @@ test('sends from two devices are both counted', async () => {
 
 test('a refresh removes a request that another device deleted', async () => {
   const { phone, otherPhone, requestId } = await startTwoPhones();
-  await send(otherPhone, buildDeleteMutation(requestId));
+  await sendMutation(otherPhone, buildDeleteMutation(requestId));
 
   await phone.refresh();
 

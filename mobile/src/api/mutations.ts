@@ -36,7 +36,7 @@ export type Precondition = {
 export type Mutation = DocumentTarget & {
   /** A fixed ID makes every repetition of the mutation a no-op. */
   id?: string;
-  precondition?: Precondition;
+  preconditions?: Precondition[];
 } & (
     | { type: 'create' | 'set'; fields: Fields }
     | ({ type: 'update' } & DocumentChanges)
@@ -52,7 +52,12 @@ const REJECTION_CAUSES = [
 export type RejectionCause = (typeof REJECTION_CAUSES)[number];
 
 export type CommitResult =
-  { status: 'applied' } | { status: 'rejected'; cause: RejectionCause };
+  | {
+      status: 'applied';
+      /** Only after a conflict: the stored fields, or null if the document is gone. */
+      mergedFields?: Fields | null;
+    }
+  | { status: 'rejected'; cause: RejectionCause };
 
 const RECEIPT_LIFETIME_MS = 90 * DAY_MS;
 
@@ -69,7 +74,7 @@ export async function commitMutation(
   const { userId } = connection;
   const receiptPath = `appliedMutations/${userId}_${mutationId}`;
   const expiresAt = new Date(now.getTime() + RECEIPT_LIFETIME_MS);
-  const checkedMutation = await checkPrecondition(connection, mutation);
+  const checkedMutation = await checkPreconditions(connection, mutation);
   const cause =
     checkedMutation === null
       ? 'permission-denied'
@@ -85,29 +90,41 @@ export async function commitMutation(
     cause === null ||
     (await fetchDocument(connection, receiptPath)) !== null
   ) {
-    return { status: 'applied' };
+    return checkedMutation === mutation
+      ? { status: 'applied' }
+      : {
+          status: 'applied',
+          mergedFields: await fetchDocument<Fields>(
+            connection,
+            getPath(mutation),
+          ),
+        };
   }
   const isDeleted = await isTargetDeleted(connection, mutation, cause);
   return { status: 'rejected', cause: isDeleted ? 'not-found' : cause };
 }
 
 /** Returns the mutation to send, or null if a conflict rejects it. */
-async function checkPrecondition(
+async function checkPreconditions(
   connection: UserConnection,
   mutation: Mutation,
 ): Promise<Mutation | null> {
-  if (mutation.precondition === undefined) {
+  if (mutation.preconditions === undefined) {
     return mutation;
   }
-  const { expectedFields, onConflict } = mutation.precondition;
   const document = await fetchDocument<Fields>(connection, getPath(mutation));
-  const hasConflict =
-    document !== null &&
-    !areValuesEqual(document, { ...document, ...expectedFields });
-  if (!hasConflict) {
+  const conflicts = mutation.preconditions.filter(
+    ({ expectedFields }) =>
+      document !== null &&
+      !areValuesEqual(document, { ...document, ...expectedFields }),
+  );
+  if (conflicts.length === 0) {
     return mutation;
   }
-  return onConflict === 'omitFields' && mutation.type === 'update'
+  const canOmitFields = conflicts.every(
+    ({ onConflict }) => onConflict === 'omitFields',
+  );
+  return canOmitFields && mutation.type === 'update'
     ? { ...mutation, fields: {} }
     : null;
 }

@@ -22,10 +22,9 @@ export function buildDeleteQuickAmountMutation(
   return {
     type: 'delete',
     ...getTarget(quickAmount),
-    precondition: {
-      expectedFields: { amount, currency },
-      onConflict: 'reject',
-    },
+    preconditions: [
+      { expectedFields: { amount, currency }, onConflict: 'reject' },
+    ],
   };
 }
 

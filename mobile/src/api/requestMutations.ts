@@ -6,7 +6,7 @@ import {
   type Quote,
   type RequestDetails,
 } from '@morocota/core';
-import type { DocumentChanges, Mutation } from './mutations';
+import type { DocumentChanges, Mutation, Precondition } from './mutations';
 
 export const REQUESTS_COLLECTION = 'requests';
 export const PAYMENT_PROFILES_COLLECTION = 'paymentProfiles';
@@ -34,19 +34,17 @@ export function buildEditMutation(
   return buildUpdate(requestId, { fields: { ...details, ...quote } });
 }
 
-/** Rejected if another device has changed the price, which `quote` would revert. */
+/** Rejected if another device has quoted `request` again, which `quote` would revert. */
 export function buildRequoteMutation(
-  requestId: string,
+  { id, amount, currency, rateType, quotedAt }: PaymentRequest,
   quote: Quote,
 ): Mutation {
-  const { amount, currency, rateType } = quote;
-  return {
-    ...buildUpdate(requestId, { fields: quote }),
-    precondition: {
-      expectedFields: { amount, currency, rateType },
+  return buildUpdate(id, { fields: quote }, [
+    {
+      expectedFields: { amount, currency, rateType, quotedAt },
       onConflict: 'reject',
     },
-  };
+  ]);
 }
 
 /** Keeps the `paidAt` of a request that another device has already marked paid. */
@@ -54,19 +52,21 @@ export function buildMarkPaidMutation(
   requestId: string,
   paidAt: string,
 ): Mutation {
-  return {
-    ...buildUpdate(requestId, { fields: { status: 'paid', paidAt } }),
-    precondition: {
-      expectedFields: { status: 'pending' },
-      onConflict: 'omitFields',
-    },
-  };
+  return buildUpdate(requestId, { fields: { status: 'paid', paidAt } }, [
+    { expectedFields: { status: 'pending' }, onConflict: 'omitFields' },
+  ]);
 }
 
-export function buildReopenMutation(requestId: string): Mutation {
-  return buildUpdate(requestId, {
-    fields: { status: 'pending', paidAt: null },
-  });
+/** Reverts only the mark made at `paidAt`, and not one from another device. */
+export function buildReopenMutation(
+  requestId: string,
+  paidAt: string,
+): Mutation {
+  return buildUpdate(
+    requestId,
+    { fields: { status: 'pending', paidAt: null } },
+    [{ expectedFields: { paidAt }, onConflict: 'omitFields' }],
+  );
 }
 
 export function buildRecordSendMutation(
@@ -89,26 +89,29 @@ export function buildAddPaymentMutation(
 ): Mutation {
   const { id, amountBs, payments } = request;
   if (!coversBalance(request, payment.amountBs)) {
-    return buildAppendPaymentMutation(id, payment);
+    return buildAppendPaymentMutation(request, payment);
   }
-  return {
-    ...buildUpdate(id, {
+  return buildUpdate(
+    id,
+    {
       arrayAppends: { payments: payment },
       fields: { status: 'paid', paidAt: payment.paidAt },
-    }),
-    precondition: {
-      expectedFields: { amountBs, payments },
-      onConflict: 'omitFields',
     },
-  };
+    [
+      createCurrencyPrecondition(request),
+      { expectedFields: { amountBs, payments }, onConflict: 'omitFields' },
+    ],
+  );
 }
 
 /** Leaves the status unchanged. */
 export function buildAppendPaymentMutation(
-  requestId: string,
+  request: PaymentRequest,
   payment: PartialPayment,
 ): Mutation {
-  return buildUpdate(requestId, { arrayAppends: { payments: payment } });
+  return buildUpdate(request.id, { arrayAppends: { payments: payment } }, [
+    createCurrencyPrecondition(request),
+  ]);
 }
 
 export function buildRemovePaymentMutation(
@@ -135,11 +138,23 @@ export function buildPaymentProfileMutation(profile: PaymentProfile): Mutation {
   };
 }
 
-function buildUpdate(requestId: string, changes: DocumentChanges): Mutation {
+/** A payment's rate is per unit of `currency`, so another currency would misvalue it. */
+function createCurrencyPrecondition({
+  currency,
+}: PaymentRequest): Precondition {
+  return { expectedFields: { currency }, onConflict: 'reject' };
+}
+
+function buildUpdate(
+  requestId: string,
+  changes: DocumentChanges,
+  preconditions?: Precondition[],
+): Mutation {
   return {
     type: 'update',
     collection: REQUESTS_COLLECTION,
     documentId: requestId,
     ...changes,
+    preconditions,
   };
 }

@@ -7,6 +7,7 @@ import {
   openRequest,
   waitForRequests,
 } from '../../support/requestInteractions';
+import { firestore } from '../../support/server';
 
 const payment = buildPayment({ amountBs: 365, rateUsed: 36.5 });
 
@@ -129,4 +130,17 @@ test('Undo of a payment made at a higher rate leaves the request pending', async
   await waitForRequests(app, [
     { status: 'pending', payments: [earlierPayment] },
   ]);
+});
+
+test('paying a balance that another device has raised does not claim that it is paid', async () => {
+  const app = await launchDetail();
+  await enterPayment('730');
+  await firestore
+    .doc(`requests/${app.account.requestIds[0]}`)
+    .update({ amount: 30, amountBs: 1095 });
+
+  await pressButton('Save payment');
+
+  expect(await screen.findByText('Payment saved')).toBeOnTheScreen();
+  expect(screen.getByText('365,00 Bs')).toBeVisible();
 });

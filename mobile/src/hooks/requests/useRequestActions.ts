@@ -30,9 +30,8 @@ export function useRequestActions(): RequestActions {
   return useMemo(
     () => ({
       toggleStatus({ id, paidAt }) {
-        const reopenMutation = buildReopenMutation(id);
         if (paidAt !== null) {
-          return enqueueMutation(reopenMutation, {
+          return enqueueMutation(buildReopenMutation(id, paidAt), {
             message: t('requests.reopened'),
             onUndo: () => enqueueMutation(buildMarkPaidMutation(id, paidAt)),
           });
@@ -40,7 +39,7 @@ export function useRequestActions(): RequestActions {
         const now = clock.getNow().toISOString();
         return enqueueMutation(buildMarkPaidMutation(id, now), {
           message: t('requests.markedPaid'),
-          onUndo: () => enqueueMutation(reopenMutation),
+          onUndo: () => enqueueMutation(buildReopenMutation(id, now)),
         });
       },
 
@@ -56,7 +55,7 @@ export function useRequestActions(): RequestActions {
           {
             message: t('requests.detail.payment.removed'),
             onUndo: () =>
-              enqueueMutation(buildAppendPaymentMutation(request.id, payment)),
+              enqueueMutation(buildAppendPaymentMutation(request, payment)),
           },
         );
       },

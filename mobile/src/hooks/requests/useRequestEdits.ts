@@ -20,7 +20,10 @@ type RequestEdits = {
     details: Partial<RequestDetails>,
     quote: Quote | null,
   ) => Promise<SaveResult>;
-  requoteRequest: (requestId: string, quote: Quote) => Promise<SaveResult>;
+  requoteRequest: (
+    request: PaymentRequest,
+    quote: Quote,
+  ) => Promise<SaveResult>;
   addPayment: (
     request: PaymentRequest,
     entry: PaymentEntry,
@@ -33,8 +36,8 @@ export function useRequestEdits(): RequestEdits {
   return {
     editRequest: (requestId, details, quote) =>
       submitMutation(buildEditMutation(requestId, details, quote)),
-    requoteRequest: (requestId, quote) =>
-      submitMutation(buildRequoteMutation(requestId, quote)),
+    requoteRequest: (request, quote) =>
+      submitMutation(buildRequoteMutation(request, quote)),
     addPayment: (request, { amountBs, reference }) =>
       submitMutation(
         buildAddPaymentMutation(request, {

@@ -2,8 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { useOutbox, type Mutation } from '../useOutbox';
 import { describeRejection } from './describeRejection';
 
-/** `errorMessage` is text for the user. */
-export type SaveResult = { ok: true } | { ok: false; errorMessage: string };
+/**
+ * `isMerged`: the server kept another device's values in place of some of the
+ * write's. `errorMessage` is text for the user.
+ */
+export type SaveResult =
+  { ok: true; isMerged: boolean } | { ok: false; errorMessage: string };
 
 /** Returns `submit` for forms: it never rejects, and a queued write is a success. */
 export function useSubmitMutation(): (
@@ -19,7 +23,7 @@ export function useSubmitMutation(): (
             ok: false,
             errorMessage: describeRejection(mutation, result.cause, t),
           }
-        : { ok: true };
+        : { ok: true, isMerged: 'mergedFields' in result };
     } catch {
       return { ok: false, errorMessage: t('requests.sync.error.storage') };
     }

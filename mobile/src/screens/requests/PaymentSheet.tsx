@@ -79,9 +79,10 @@ export default function PaymentSheet({ request: liveRequest, onClose }: Props) {
     }
     onClose();
     showToast({
-      message: coversBalance(request, entry.amountBs)
-        ? t('requests.markedPaid')
-        : t('requests.detail.payment.added'),
+      message:
+        coversBalance(request, entry.amountBs) && !result.isMerged
+          ? t('requests.markedPaid')
+          : t('requests.detail.payment.added'),
     });
   }
 

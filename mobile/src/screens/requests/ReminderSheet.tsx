@@ -41,12 +41,12 @@ export default function ReminderSheet({ client, onClose }: Props) {
   const requotes = debts.flatMap(debt => {
     const quote =
       isQuoteOutdated(debt, now) && createCurrentQuote(debt, rates, now);
-    return quote ? { requestId: debt.id, quote } : [];
+    return quote ? { request: debt, quote } : [];
   });
   const selectedRequotes = shouldRequote ? requotes : [];
   const listedDebts = debts.map(debt => ({
     ...debt,
-    ...selectedRequotes.find(({ requestId }) => requestId === debt.id)?.quote,
+    ...selectedRequotes.find(({ request }) => request === debt)?.quote,
   }));
   const staleRate = selectedRequotes
     .map(({ quote }) => selectRate(rates, quote.currency, quote.rateType))
@@ -54,8 +54,8 @@ export default function ReminderSheet({ client, onClose }: Props) {
 
   async function sendReminder(): Promise<void> {
     const results = await Promise.all(
-      selectedRequotes.map(({ requestId, quote }) =>
-        requoteRequest(requestId, quote),
+      selectedRequotes.map(({ request, quote }) =>
+        requoteRequest(request, quote),
       ),
     );
     const failure = results.find(result => !result.ok);

@@ -60,7 +60,7 @@ export default function RequoteSheet({
   }
 
   async function saveQuote(): Promise<void> {
-    const result = await requoteRequest(request.id, quote);
+    const result = await requoteRequest(request, quote);
     if (!result.ok) {
       submission.setErrorMessage(result.errorMessage);
     } else if (isBeforeSending) {

@@ -4,6 +4,7 @@ import {
   fetchOwnedDocuments,
   fetchOwnedPage,
   type DocumentQuery,
+  type Fields,
   type OwnedDocument,
   type PageQuery,
 } from '../../api/documents';
@@ -44,8 +45,14 @@ export type CollectionCache = Observable<CollectionSnapshot> & {
     query: PageQuery,
     cursor: OwnedDocument | null,
   ) => Promise<OwnedDocument[]>;
-  /** Records that the server has applied `entry`. Safe to repeat. */
-  recordAppliedEntry: (entry: OutboxEntry) => Promise<void>;
+  /**
+   * Records that the server has applied `entry`. Safe to repeat. `mergedFields`,
+   * if given, is the server's outcome, and replaces the computed one.
+   */
+  recordAppliedEntry: (
+    entry: OutboxEntry,
+    mergedFields?: Fields | null,
+  ) => Promise<void>;
 };
 
 type CollectionCacheSettings = {
@@ -200,12 +207,20 @@ export function createCollectionCache({
       return page;
     },
 
-    async recordAppliedEntry(entry) {
+    async recordAppliedEntry(entry, mergedFields) {
+      const { documentId } = entry.mutation;
       await restore();
       if (!state.appliedEntryIds.includes(entry.id)) {
         const documents = new Map(state.documents);
-        applyEntry(documents, entry);
-        updateTimes.set(entry.mutation.documentId, ++logicalTime);
+        if (mergedFields === undefined) {
+          applyEntry(documents, entry);
+        } else {
+          documents.set(
+            documentId,
+            mergedFields && { ...mergedFields, id: documentId },
+          );
+        }
+        updateTimes.set(documentId, ++logicalTime);
         const appliedEntryIds = getEntries()
           .map(({ id }) => id)
           .filter(id => id === entry.id || state.appliedEntryIds.includes(id));

@@ -88,7 +88,7 @@ export function createOutbox({
     const result = await commitMutation(connection, id, mutation, getNow());
     if (result.status === 'applied') {
       // Cache first: a restart between the two writes must not hide the change.
-      await cache.recordAppliedEntry(entry);
+      await cache.recordAppliedEntry(entry, result.mergedFields);
       await entries.update(current => removeAppliedEntry(current, entry));
     } else {
       await entries.update(current => setRejection(current, id, result.cause));
