@@ -27,7 +27,7 @@ const CONTENT_TYPES: Record<string, string> = {
   '.js': 'text/javascript',
 };
 
-// Chromium keeps the compiled code of a cached script, as a phone keeps bytecode.
+// A relaunch reads a production build locally, as a phone reads its bundle.
 const CACHE_CONTROL: Record<Mode, string> = {
   development: 'no-store',
   production: 'max-age=3600',
