@@ -19,6 +19,7 @@ import {
   type RatesOverview,
 } from '@morocota/core';
 import type { TFunction } from 'i18next';
+import { isSameYear } from './describeRelativeDay';
 
 /** What a text needs besides its subject. */
 export type TextContext = { t: TFunction; language: Language; now: Date };
@@ -41,10 +42,9 @@ export function describeDay(
   { t, language, now }: TextContext,
 ): string {
   const text = formatDay(day, style, language);
-  const year = getHistoryYear(day);
-  return year === getHistoryYear(getCaracasDay(now))
+  return isSameYear(day, getCaracasDay(now))
     ? text
-    : t('history.dayWithYear', { day: text, year });
+    : t('history.dayWithYear', { day: text, year: getHistoryYear(day) });
 }
 
 /** `3,50 Bs (9.59%)` */
