@@ -94,7 +94,8 @@ export function createOutbox({
       await entries.update(current => setRejection(current, id, result.cause));
     }
     lastCommit.setValue({ entryId: id, result });
-    if (!hasPendingEntry(getPath(mutation))) {
+    const isJustRead = 'mergedFields' in result;
+    if (!isJustRead && !hasPendingEntry(getPath(mutation))) {
       // Picks up changes by other devices; after a failure the next read does.
       cache.refreshDocument(mutation.documentId).catch(() => {});
     }
