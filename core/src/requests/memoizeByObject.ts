@@ -4,8 +4,11 @@ export function memoizeByObject<Argument extends object>(
 ): (argument: Argument) => string {
   const results = new WeakMap<Argument, string>();
   return argument => {
-    const result = results.get(argument) ?? compute(argument);
-    results.set(argument, result);
+    let result = results.get(argument);
+    if (result === undefined) {
+      result = compute(argument);
+      results.set(argument, result);
+    }
     return result;
   };
 }
